@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+/** The camera's wall clock, with its offset where known. It is never converted to another zone. */
+export const takenAtSchema = z
+    .string()
+    .trim()
+    .toUpperCase()
+    // Also the spellings of EXIF and SQL: 2024:01:12 19:01:14-0800.
+    .overwrite((time) =>
+        time.replace(/^(\d{4})[:-](\d\d)[:-](\d\d)[ T]/, '$1-$2-$3T').replace(/ ?([+-]\d\d):?(\d\d)$/, '$1:$2'),
+    )
+    .pipe(z.iso.datetime({ offset: true, local: true, error: 'takenAt must look like 2024-01-12T19:01:14-08:00' }));
+
+export const daySchema = z.iso.date('A day must look like 2024-01-12');
+
+export function dayOf(takenAt: string): string {
+    return takenAt.slice(0, 10);
+}
