@@ -1,0 +1,6 @@
+import { Router } from 'express';
+import type { AgentContext, Feature } from '../feature.ts';
+
+export function thumbnailsFeature(_context: AgentContext): Feature {
+    return { router: Router() };
+}
