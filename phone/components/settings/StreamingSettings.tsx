@@ -1,0 +1,3 @@
+export function StreamingSettings(): null {
+    return null;
+}

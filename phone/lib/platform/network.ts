@@ -1,0 +1,24 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+
+/** `wifi` is Wi-Fi or Ethernet that is not metered; `metered` is mobile data or any link that the system marks so. */
+export type NetworkKind = 'offline' | 'metered' | 'wifi' | 'unknown';
+
+export interface Network {
+    current(): Promise<NetworkKind>;
+    watch(onChange: (kind: NetworkKind) => void): void;
+}
+
+// By default netinfo keeps calling a third party's server.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+function networkKindOf(state: NetInfoState): NetworkKind {
+    const type: string = state.type;
+    if (state.isConnected === false) return 'offline';
+    if (type === 'cellular' || state.details?.isConnectionExpensive) return 'metered';
+    return type === 'wifi' || type === 'ethernet' ? 'wifi' : 'unknown';
+}
+
+export const network: Network = {
+    current: async () => networkKindOf(await NetInfo.refresh()),
+    watch: (onChange) => void NetInfo.addEventListener((state) => onChange(networkKindOf(state))),
+};

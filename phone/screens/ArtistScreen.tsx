@@ -1,0 +1,5 @@
+export type ArtistParams = { artist: string };
+
+export default function ArtistScreen(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export default function AudioPlayerScreen(): null {
+    return null;
+}

@@ -1,0 +1,5 @@
+export type FilesParams = { path: string };
+
+export default function FilesScreen(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export default function MediaScreen(): null {
+    return null;
+}

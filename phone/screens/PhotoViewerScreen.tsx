@@ -1,0 +1,7 @@
+import type { FileEntry } from '@nfa/common';
+
+export type PhotoViewerParams = { entry: FileEntry };
+
+export default function PhotoViewerScreen(): null {
+    return null;
+}

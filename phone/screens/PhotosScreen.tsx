@@ -1,0 +1,3 @@
+export default function PhotosScreen(): null {
+    return null;
+}

@@ -1,0 +1,5 @@
+export type SearchParams = { path: string };
+
+export default function SearchScreen(): null {
+    return null;
+}

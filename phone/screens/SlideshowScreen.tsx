@@ -1,0 +1,5 @@
+export type SlideshowParams = undefined;
+
+export default function SlideshowScreen(): null {
+    return null;
+}
