@@ -1,7 +1,7 @@
 import { errorBodySchema, MESSAGES, type ErrorCode, type ErrorDetails } from '@nfa/common';
 import type { Outage } from '../connection';
 
-export type FailureCode = ErrorCode | Outage | 'cancelled';
+export type FailureCode = ErrorCode | Outage | 'cancelled' | 'phone_full';
 
 export const OUTAGE_MESSAGES: Record<Outage, string> = {
     offline: 'No connection',

@@ -1,0 +1,3 @@
+import type { FileEntry } from '@nfa/common';
+
+export async function saveOffline(_entry: FileEntry): Promise<void> {}

@@ -1,0 +1,138 @@
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import http from 'node:http';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+// expo-file-system over real files. The folder outlives jest.resetModules(), as a phone's disk outlives the app.
+const disk = (globalThis.phoneDisk ??= { root: fs.mkdtempSync(path.join(tmpdir(), 'nfa-phone-')), freeBytes: 64e9 });
+for (const area of ['document', 'cache']) fs.mkdirSync(path.join(disk.root, area), { recursive: true });
+
+export function setFreeBytes(bytes) {
+    disk.freeBytes = bytes;
+}
+
+export function eraseDisk() {
+    fs.rmSync(disk.root, { recursive: true, force: true });
+    disk.freeBytes = 64e9;
+}
+
+function plainPathOf(first, ...names) {
+    return path.join(fileURLToPath(first.uri ?? first), ...names);
+}
+
+class Item {
+    constructor(...parts) {
+        this.plainPath = plainPathOf(...parts);
+    }
+    get uri() {
+        return pathToFileURL(this.plainPath).href;
+    }
+    get name() {
+        return path.basename(this.plainPath);
+    }
+    get parentDirectory() {
+        return new Directory(this, '..');
+    }
+    get stats() {
+        return fs.statSync(this.plainPath, { throwIfNoEntry: false });
+    }
+    delete() {
+        fs.rmSync(this.plainPath, { recursive: true });
+    }
+}
+
+export class Directory extends Item {
+    get uri() {
+        return `${pathToFileURL(this.plainPath).href}/`;
+    }
+    get exists() {
+        return this.stats?.isDirectory() ?? false;
+    }
+    create({ intermediates = false, idempotent = false } = {}) {
+        if (this.exists && !idempotent) throw new Error('Unable to create file or directory: it already exists');
+        if (!this.exists) fs.mkdirSync(this.plainPath, { recursive: intermediates });
+    }
+    list() {
+        return fs
+            .readdirSync(this.plainPath, { withFileTypes: true })
+            .map((entry) => new (entry.isDirectory() ? Directory : File)(this, entry.name));
+    }
+}
+
+function targetOf(source, destination, overwrite) {
+    const target = destination instanceof Directory ? new File(destination, source.name) : destination;
+    if (target.exists && !overwrite) throw new Error('Destination already exists');
+    return target.plainPath;
+}
+
+export class File extends Item {
+    /** As on Android: no status or headers come back, and the bytes go straight to the destination. */
+    static async downloadFileAsync(url, destination, { headers, idempotent, onProgress, signal } = {}) {
+        const request = http.get(url, { headers, agent: false });
+        const abort = () => request.destroy(Object.assign(new Error('Aborted'), { name: 'AbortError' }));
+        signal?.addEventListener('abort', abort);
+        if (signal?.aborted) abort();
+        const response = await new Promise((resolve, reject) => request.on('response', resolve).on('error', reject));
+        if (response.statusCode >= 300) {
+            response.resume();
+            throw new Error(`Unable to download a file: response has status: ${response.statusCode}`);
+        }
+        const target = fs.createWriteStream(targetOf(destination, destination, idempotent));
+        const totalBytes = Number(response.headers['content-length'] ?? -1);
+        let bytesWritten = 0;
+        response.on('data', (chunk) => onProgress?.({ bytesWritten: (bytesWritten += chunk.length), totalBytes }));
+        await pipeline(response, target);
+        return destination;
+    }
+    get exists() {
+        return this.stats?.isFile() ?? false;
+    }
+    get size() {
+        return this.stats?.size ?? 0;
+    }
+    get extension() {
+        return path.extname(this.plainPath);
+    }
+    get lastModified() {
+        return this.stats ? Math.floor(this.stats.mtimeMs) : null;
+    }
+    create({ intermediates = false, overwrite = false } = {}) {
+        if (intermediates) fs.mkdirSync(path.dirname(this.plainPath), { recursive: true });
+        fs.writeFileSync(this.plainPath, '', { flag: overwrite ? 'w' : 'wx' });
+    }
+    text() {
+        return fs.promises.readFile(this.plainPath, 'utf8');
+    }
+    write(content, { append = false } = {}) {
+        return fs.promises.writeFile(this.plainPath, content, { flag: append ? 'a' : 'w' });
+    }
+    async digest(algorithm) {
+        const hash = createHash(algorithm.replace('-', ''));
+        for await (const chunk of fs.createReadStream(this.plainPath)) hash.update(chunk);
+        return hash.digest('hex');
+    }
+    async copy(destination, { overwrite = false } = {}) {
+        await fs.promises.copyFile(this.plainPath, targetOf(this, destination, overwrite));
+    }
+    async move(destination, { overwrite = false } = {}) {
+        const target = targetOf(this, destination, overwrite);
+        await fs.promises.rename(this.plainPath, target);
+        this.plainPath = target;
+    }
+}
+
+export const Paths = {
+    document: new Directory(pathToFileURL(disk.root).href, 'document'),
+    cache: new Directory(pathToFileURL(disk.root).href, 'cache'),
+    get availableDiskSpace() {
+        return disk.freeBytes;
+    },
+    join: (...parts) => new Item(...parts).uri,
+    info(...parts) {
+        const { stats } = new Item(...parts);
+        return { exists: stats !== undefined, isDirectory: stats?.isDirectory() ?? null };
+    },
+};
