@@ -4,6 +4,14 @@ import { newNameSchema } from '../rules/names.ts';
 import { sharePathSchema } from '../rules/paths.ts';
 import { takenAtSchema } from '../rules/takenAt.ts';
 
+/** Additions to tus and to the check. Clients that know none of them still work. */
+export const UPLOAD_HEADERS = {
+    /** With `Prefer: respond-async`, a call whose verifying takes long answers 202 and is to be repeated. */
+    preferAsync: { Prefer: 'respond-async' },
+    /** On the last PATCH: the file's path, percent-encoded. */
+    storedAt: 'upload-stored-at',
+} as const;
+
 const sha256Schema = z
     .string()
     .trim()
@@ -26,6 +34,8 @@ export const uploadCheckSchema = z.object({
 
 export const uploadCheckResultSchema = z.object({
     files: z.array(z.object({ storedAt: z.string().nullable(), nameTaken: z.boolean() })),
+    /** The largest file that the target folder can take, after the uploads under way. */
+    freeBytes: z.int(),
 });
 
 export type UploadFields = z.infer<typeof uploadFieldsSchema>;
