@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { Tone } from '@/constants/colors';
+import { useTheme } from '@/hooks/useTheme';
+
+const WEIGHTS = { medium: '500', semibold: '600', bold: '700' } as const;
+
+type AppTextProps = TextProps & {
+    variant?: keyof typeof variants;
+    tone?: Tone;
+    weight?: keyof typeof WEIGHTS;
+    centered?: boolean;
+};
+
+export function AppText({
+    variant = 'body',
+    tone = 'text',
+    weight,
+    centered,
+    style,
+    ...text
+}: AppTextProps): ReactElement {
+    const { colors } = useTheme();
+    return (
+        <Text
+            {...text}
+            style={[
+                variants[variant],
+                { color: colors[tone] },
+                weight && { fontWeight: WEIGHTS[weight] },
+                centered && { textAlign: 'center' },
+                style,
+            ]}
+        />
+    );
+}
+
+const variants = StyleSheet.create({
+    caption: { fontSize: 12, lineHeight: 18 },
+    detail: { fontSize: 14, lineHeight: 20 },
+    body: { fontSize: 16, lineHeight: 24 },
+    lead: { fontSize: 18, lineHeight: 26 },
+    heading: { fontSize: 20, lineHeight: 26, fontWeight: '600' },
+    large: { fontSize: 22, lineHeight: 28, fontWeight: '600' },
+    title: { fontSize: 32, lineHeight: 38, fontWeight: '700' },
+});

@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useTheme } from '@/hooks/useTheme';
+import { Failure } from '@/lib/services/api/failure';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { dialogStore, type OpenDialog } from './dialogRequests';
+import { Overlay } from './Overlay';
+import { TextField } from './TextField';
+
+function Dialog({ request, close }: OpenDialog): ReactElement {
+    const { colors } = useTheme();
+    const field = 'submit' in request ? request : undefined;
+    const [text, setText] = useState(field?.initialValue ?? '');
+    const [error, setError] = useState<string>();
+    const [submission, setSubmission] = useState<AbortController>();
+
+    const cancel = (): void => {
+        submission?.abort();
+        close(false);
+    };
+    const accept = async (): Promise<void> => {
+        if (submission) return;
+        const started = new AbortController();
+        setSubmission(started);
+        try {
+            await field?.submit(text, started.signal);
+            close(true);
+        } catch (failure) {
+            setError(Failure.from(failure).message);
+            setSubmission(undefined);
+        }
+    };
+
+    return (
+        <Overlay label={request.title} onClose={cancel} style={styles.centre}>
+            <View style={[styles.dialog, { backgroundColor: colors.sheet }]}>
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                    <AppText role="heading" variant="heading">
+                        {request.title}
+                    </AppText>
+                    {request.message ? <AppText tone="muted">{request.message}</AppText> : null}
+                    {field && (
+                        <TextField
+                            autoFocus
+                            selectTextOnFocus
+                            label={field.label}
+                            value={text}
+                            error={error}
+                            onChangeText={setText}
+                            onSubmitEditing={() => void accept()}
+                        />
+                    )}
+                </ScrollView>
+                <View style={styles.buttons}>
+                    <Button kind="plain" label="Cancel" onPress={cancel} />
+                    <Button
+                        kind="plain"
+                        label={request.confirmLabel}
+                        isDestructive={request.isDestructive}
+                        isBusy={field && submission !== undefined}
+                        onPress={() => void accept()}
+                    />
+                </View>
+            </View>
+        </Overlay>
+    );
+}
+
+export function DialogHost(): ReactElement | null {
+    const dialog = useStore(dialogStore, ([first]) => first);
+    return dialog ? <Dialog key={dialog.id} {...dialog} /> : null;
+}
+
+const styles = StyleSheet.create({
+    centre: { alignItems: 'center', justifyContent: 'center', padding: 24 },
+    dialog: { flexShrink: 1, width: '100%', maxWidth: 400, borderRadius: 28 },
+    content: { padding: 24, paddingBottom: 8, gap: 12 },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 4, padding: 12 },
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import type { Failure } from '@/lib/services/api/failure';
+import type { Outage } from '@/lib/services/connection';
+import { Placeholder } from './Placeholder';
+
+const OUTAGE_ADVICE: Record<Outage, string> = {
+    offline: 'Connect to Wi-Fi or mobile data. Saved files open without a connection.',
+    gateway_down: 'The server does not answer. Saved files still open.',
+    device_unreachable: 'Check that it is switched on and connected to the Internet.',
+};
+
+interface FailureViewProps {
+    failure: Failure;
+    onRetry: () => void;
+}
+
+export function FailureView({ failure: { outage, message }, onRetry }: FailureViewProps): ReactElement {
+    const action = { label: 'Retry', onPress: onRetry };
+    return outage ? (
+        <Placeholder icon="offline" title={message} message={OUTAGE_ADVICE[outage]} action={action} />
+    ) : (
+        <Placeholder icon="error" title="This could not be loaded" message={message} action={action} />
+    );
+}

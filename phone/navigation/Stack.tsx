@@ -1,0 +1,21 @@
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import type { Routes } from './routes';
+
+export const Stack = createNativeStackNavigator<Routes>();
+
+export function stackOptions({ navigation }: { navigation: { goBack: () => void } }): NativeStackNavigationOptions {
+    return {
+        headerShadowVisible: false,
+        headerBackButtonDisplayMode: 'minimal',
+        ...(Platform.OS === 'web' && {
+            headerTitleAlign: 'center',
+            // The web's stock back button is smaller than a thumb.
+            headerLeft: ({ canGoBack }) =>
+                canGoBack && (
+                    <IconButton icon="back" label="Back" onPress={navigation.goBack} style={{ marginLeft: 6 }} />
+                ),
+        }),
+    };
+}

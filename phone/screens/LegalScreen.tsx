@@ -1,0 +1,5 @@
+export type LegalParams = { text: 'privacy' | 'terms' } | undefined;
+
+export default function LegalScreen(): null {
+    return null;
+}

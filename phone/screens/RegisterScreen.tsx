@@ -1,0 +1,5 @@
+export type RegisterParams = { server: string; email: string };
+
+export default function RegisterScreen(): null {
+    return null;
+}
