@@ -5,6 +5,7 @@ export * from './messages.ts';
 export * from './rules/backoff.ts';
 export * from './rules/credentials.ts';
 export * from './rules/deviceId.ts';
+export * from './rules/documents.ts';
 export * from './rules/fileKinds.ts';
 export * from './rules/firmware.ts';
 export * from './rules/gatewayUrl.ts';

@@ -13,4 +13,8 @@ export const LIMITS = {
     uploadCheckFiles: 500,
     /** The app sends larger files in resumable chunks of this size, which pass a proxy's 10 MB body cap. */
     uploadChunkBytes: 8 * MIB,
+    /** The largest documents that get a preview. */
+    officeBytes: 25 * MIB,
+    pdfBytes: 200 * MIB,
+    textBytes: 2 * MIB,
 } as const;
