@@ -1,13 +1,17 @@
-import { baseName, type FileEntry } from '@nfa/common';
-import mime from 'mime';
+import { baseName, parentPath, type FileEntry, type FilesQuery, type Page } from '@nfa/common';
 import type { Share } from '../share/share.ts';
+import { DiskListings } from './disk/diskListings.ts';
+import { toDiskEntry } from './disk/readFolder.ts';
+import { toFileEntry } from './entries.ts';
 
 export class Catalog {
     readonly #share: Share;
     readonly #deviceId: string;
+    readonly #disk: DiskListings;
 
     private constructor(share: Share, deviceId: string) {
         this.#share = share;
+        this.#disk = new DiskListings(share);
         this.#deviceId = deviceId;
     }
 
@@ -18,16 +22,21 @@ export class Catalog {
     /** Takes in a file that the agent itself just stored. `givenTakenAt` is the date from the phone's library. */
     async noteStored(path: string, givenTakenAt?: string): Promise<FileEntry> {
         const { stats } = await this.#share.locate(path);
-        return {
-            deviceId: this.#deviceId,
-            path,
-            name: baseName(path),
-            isFolder: stats.isDirectory(),
-            size: stats.size,
-            mimeType: mime.getType(path) ?? 'application/octet-stream',
-            modifiedAt: stats.mtime.toISOString(),
-            takenAt: givenTakenAt,
-        };
+        const row = { ...toDiskEntry(baseName(path), stats), takenAt: givenTakenAt };
+        return toFileEntry(this.#deviceId, parentPath(path), row);
+    }
+
+    noteRenamed(_from: string, to: string): Promise<FileEntry> {
+        return this.noteStored(to);
+    }
+
+    async noteDeleted(_path: string): Promise<void> {}
+
+    async list(query: FilesQuery): Promise<Page<FileEntry>> {
+        const listing = await this.#disk.page(await this.#share.locateFolder(query.path), query);
+        await this.#share.assertAvailable();
+        const entries = listing.entries.map((row) => toFileEntry(this.#deviceId, query.path, row));
+        return { ...listing, entries, indexing: false };
     }
 
     async close(): Promise<void> {}

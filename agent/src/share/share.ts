@@ -1,10 +1,24 @@
 import type { Stats } from 'node:fs';
-import { realpath, stat } from 'node:fs/promises';
-import { join } from 'node:path';
-import { ApiError, isWithin, MESSAGES } from '@nfa/common';
+import { lstat, mkdir, realpath, stat } from 'node:fs/promises';
+import { join, relative } from 'node:path';
+import {
+    ApiError,
+    baseName,
+    isWithin,
+    MESSAGES,
+    parentPath,
+    parseInput,
+    pathSegments,
+    renameSchema,
+    ROOT_PATH,
+} from '@nfa/common';
+import { StartupError, systemCodeOf } from '@nfa/common/server/systemErrors';
+import { isMissing, undefinedIfMissing } from './fileErrors.ts';
+import { assertNotHidden, isHiddenName } from './hiddenNames.ts';
+import { Presence } from './presence.ts';
+import { syncFolder } from './syncFolder.ts';
 
-/** The agent's own hidden folder in the share, for its marker and staged uploads. It is never listed or served. */
-export const OWN_FOLDER = '.nas-file-access';
+export { OWN_FOLDER } from './hiddenNames.ts';
 
 /** Something that exists inside the share. */
 export interface Located {
@@ -15,33 +29,71 @@ export interface Located {
     stats: Stats;
 }
 
+/** Node puts this character in place of bytes that are not UTF-8, after which the name no longer opens. */
+export function isUndecodable(name: string): boolean {
+    return name.includes('\ufffd');
+}
+
+/** `isWithin` for the disk, which may take `/DATA` for `/data`. */
+async function liesWithin(folder: string, path: string): Promise<boolean> {
+    if (isWithin(folder, path)) return true;
+    if (!isWithin(folder.normalize().toUpperCase(), path.normalize().toUpperCase())) return false;
+    const lookalike = ROOT_PATH + pathSegments(path).slice(0, pathSegments(folder).length).join('/');
+    const [first, second] = await Promise.all([folder, lookalike].map((one) => lstat(one).catch(undefinedIfMissing)));
+    return first?.dev === second?.dev && first?.ino === second?.ino;
+}
+
 /** The only way from a client's path to the disk. Paths must have passed `sharePathSchema`. */
 export class Share {
     readonly root: string;
-    readonly #dataDir: string;
+    readonly #presence: Presence;
+    readonly #privateDirs: string[];
 
-    private constructor(root: string, dataDir: string) {
-        this.root = root;
-        this.#dataDir = dataDir;
+    private constructor(presence: Presence, privateDirs: string[]) {
+        this.root = presence.root;
+        this.#presence = presence;
+        this.#privateDirs = privateDirs.filter((folder) => isWithin(this.root, folder));
     }
 
-    static async open(shareDir: string, dataDir: string): Promise<Share> {
-        return new Share(await realpath(shareDir), await realpath(dataDir));
+    /** `otherDataDirs` are kept as secret as the agent's own: that of a gateway on the same machine. */
+    static async open(shareDir: string, dataDir: string, otherDataDirs: string[] = []): Promise<Share> {
+        const privateDirs = await Promise.all([dataDir, ...otherDataDirs].map((folder) => realpath(folder)));
+        const presence = await Presence.open(shareDir, dataDir);
+        if (privateDirs.includes(presence.root)) {
+            throw new StartupError('The data folder holds secrets, so it cannot be the folder to share.');
+        }
+        return new Share(presence, privateDirs);
     }
 
     /** Call before every write. */
     async assertAvailable(): Promise<void> {
-        await stat(this.root).catch(() => {
-            throw new ApiError('share_unavailable', MESSAGES.shareUnavailable);
-        });
+        if (!(await this.#presence.isPresent())) throw new ApiError('share_unavailable', MESSAGES.shareUnavailable);
+    }
+
+    /** The path by which clients reach a place in the share without passing a link. */
+    pathOf(realPath: string): string {
+        return ROOT_PATH + relative(this.root, realPath);
+    }
+
+    /** Tells which of a folder's names clients see. */
+    visibilityIn(realFolder: string): (name: string) => boolean {
+        const secret = this.#privateDirs.filter((folder) => parentPath(folder) === realFolder).map(baseName);
+        return (name) => !isHiddenName(name) && !secret.includes(name);
     }
 
     async locate(path: string): Promise<Located> {
-        const realPath = await realpath(join(this.root, path));
-        if (!isWithin(this.root, realPath) || isWithin(this.#dataDir, realPath)) {
-            throw new ApiError('not_found', MESSAGES.fileGone);
+        try {
+            const realPath = await realpath(join(this.root, path));
+            await this.#assertVisible(path, realPath);
+            return { path, realPath, stats: await stat(realPath) };
+        } catch (error) {
+            await this.assertAvailable();
+            if (!isMissing(error) || !isUndecodable(path)) throw error;
+            throw new ApiError(
+                'not_found',
+                'This name is in an old text encoding. Rename it on the device to open it.',
+            );
         }
-        return { path, realPath, stats: await stat(realPath) };
     }
 
     async locateFile(path: string): Promise<Located> {
@@ -54,5 +106,46 @@ export class Share {
         const located = await this.locate(path);
         if (!located.stats.isDirectory()) throw new ApiError('invalid', 'This path is not a folder');
         return located;
+    }
+
+    /** What is about to be renamed or deleted. Where that is a link, this is the link and not its target. */
+    async locateForChange(path: string): Promise<Located> {
+        if (path === ROOT_PATH) throw new ApiError('invalid', 'The shared folder itself cannot be renamed or deleted');
+        await this.assertAvailable();
+        const realPath = join((await this.locate(parentPath(path))).realPath, baseName(path));
+        await this.#assertVisible(path, realPath);
+        for (const folder of this.#privateDirs) {
+            if (await liesWithin(realPath, folder)) {
+                throw new ApiError('forbidden', "This folder holds the device's own settings, so it must stay");
+            }
+        }
+        return { path, realPath, stats: await lstat(realPath) };
+    }
+
+    /** Makes a folder and any missing ones above it. Fails where the name is taken. */
+    async makeFolder(path: string): Promise<Located> {
+        parseInput(renameSchema, { name: baseName(path) });
+        assertNotHidden(path);
+        const parent = await this.ensureFolder(parentPath(path));
+        await mkdir(join(parent.realPath, baseName(path)));
+        await syncFolder(parent.realPath);
+        return this.locateFolder(path);
+    }
+
+    /** A folder to write in, made first if it is missing. */
+    async ensureFolder(path: string): Promise<Located> {
+        await this.assertAvailable();
+        const existing = await this.locateFolder(path).catch(undefinedIfMissing);
+        if (existing) return existing;
+        return this.makeFolder(path).catch((error: unknown) => {
+            if (systemCodeOf(error) !== 'EEXIST') throw error;
+            return this.locateFolder(path);
+        });
+    }
+
+    async #assertVisible(path: string, realPath: string): Promise<void> {
+        let isVisible = isWithin(this.root, realPath) && !pathSegments(path + this.pathOf(realPath)).some(isHiddenName);
+        for (const folder of this.#privateDirs) isVisible &&= !(await liesWithin(folder, realPath));
+        if (!isVisible) throw new ApiError('not_found', MESSAGES.fileGone);
     }
 }

@@ -7,6 +7,7 @@ const PLAIN_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: '
 
 /** The form in which names are searched: no case, no accents, one Unicode spelling. */
 export function foldText(text: string): string {
+    if (/^[ -~]*$/.test(text)) return text.toLowerCase();
     return text
         .normalize('NFKD')
         .toLowerCase()
