@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, RequestHandler } from 'express';
 import { ApiError } from '../errors.ts';
 import { MESSAGES } from '../messages.ts';
 import type { Log } from './log.ts';
@@ -34,6 +34,11 @@ export function createErrorHandler(log: Log): ErrorRequestHandler {
             refusal = new ApiError('internal', 'Something went wrong. Try again.');
         }
         for (const header of HEADERS_OF_THE_ABANDONED_BODY) response.removeHeader(header);
+        if (refusal.code === 'rate_limited' && !response.hasHeader('Retry-After')) response.set('Retry-After', '5');
         response.status(refusal.status).set('Cache-Control', 'no-store').json(refusal);
     };
 }
+
+export const unknownRoute: RequestHandler = () => {
+    throw new ApiError('not_found', 'There is nothing at this address');
+};

@@ -1,0 +1,3 @@
+import { createLog } from '@nfa/common/server/log';
+
+export const log = createLog('gateway');
