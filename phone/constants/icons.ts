@@ -76,6 +76,7 @@ export const ICONS = {
     offline: ['wifi.slash', 'cloud-off'],
 
     device: ['externaldrive.fill', 'dns'],
+    unlink: ['minus.circle', 'link-off'],
     phone: ['iphone', 'smartphone'],
     status: ['chart.pie.fill', 'pie-chart'],
     settings: ['gearshape.fill', 'settings'],

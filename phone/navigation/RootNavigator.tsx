@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import {
+    DefaultTheme,
+    NavigationContainer,
+    useNavigationContainerRef,
+    type Theme as NavigationTheme,
+} from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { VIEWER_PAGE } from '@/constants/colors';
 import { useAccount } from '@/hooks/useAccount';
@@ -15,7 +20,9 @@ import SlideshowScreen from '@/screens/SlideshowScreen';
 import VideoPlayerScreen from '@/screens/VideoPlayerScreen';
 import { DeviceTabs } from './DeviceTabs';
 import { pageLayout, viewerLayout } from './layouts';
+import type { Routes } from './routes';
 import { Stack, stackOptions } from './Stack';
+import { useLauncherLinks } from './useLauncherLinks';
 
 const DOCUMENT_TITLE = { formatter: () => 'Nas File Access' };
 
@@ -32,14 +39,16 @@ export function RootNavigator(): ReactElement {
     const theme = useTheme();
     const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
     const account = useAccount();
+    const container = useNavigationContainerRef<Routes>();
+    useLauncherLinks(container, account !== null);
 
     return (
-        <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
+        <NavigationContainer ref={container} theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
             <Stack.Navigator screenOptions={stackOptions}>
                 {account ? (
                     <>
                         <Stack.Group screenLayout={pageLayout}>
-                            <Stack.Screen name="Devices" component={DevicesScreen} />
+                            <Stack.Screen name="Devices" component={DevicesScreen} options={{ headerShown: false }} />
                             <Stack.Screen
                                 name="AddDevice"
                                 component={AddDeviceScreen}

@@ -1,7 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AddDeviceParams } from '@/screens/AddDeviceScreen';
 import type { AlbumParams } from '@/screens/AlbumScreen';
 import type { ArtistParams } from '@/screens/ArtistScreen';
+import type { DevicesParams } from '@/screens/DevicesScreen';
 import type { DocumentParams } from '@/screens/DocumentScreen';
 import type { FilesParams } from '@/screens/FilesScreen';
 import type { LegalParams } from '@/screens/LegalScreen';
@@ -35,8 +37,8 @@ export type TabRoutes = Record<`${TabName}Tab`, NavigatorScreenParams<TabStackRo
 export type RootRoutes = Pick<TabStackRoutes, 'Settings' | 'Legal'> & {
     SignIn: undefined;
     Register: RegisterParams;
-    Devices: undefined;
-    AddDevice: { deviceId: string } | undefined;
+    Devices: DevicesParams;
+    AddDevice: AddDeviceParams;
     Device: { deviceId: string } & Partial<NavigatorScreenParams<TabRoutes>>;
     PhotoViewer: PhotoViewerParams;
     Slideshow: SlideshowParams;

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import type { Submission } from '@/hooks/useServerForm';
+
+export function SubmitButton({ label, submission }: { label: string; submission: Submission }): ReactElement {
+    return (
+        <View style={styles.block}>
+            <Button label={label} isBusy={submission.isRunning} onPress={submission.start} />
+            {submission.isRunning ? (
+                <Button kind="plain" label="Cancel" onPress={submission.cancel} />
+            ) : submission.error ? (
+                <AppText role="alert" aria-live="polite" tone="danger" centered>
+                    {submission.error}
+                </AppText>
+            ) : null}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    block: { marginTop: 8, gap: 12 },
+});

@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+import { TABLET_SHORTEST_SIDE } from '@/constants/layout';
+
+export function useIsTablet(): boolean {
+    const { width, height } = useWindowDimensions();
+    return Math.min(width, height) >= TABLET_SHORTEST_SIDE;
+}

@@ -1,0 +1,44 @@
+import { accountSchema, gatewayOriginSchema, secureGatewayOriginSchema, type Credentials } from '@nfa/common';
+import { gatewayAddress } from '@/lib/platform/gatewayAddress';
+import { authHeaders, send } from './api/client';
+import { Failure } from './api/failure';
+import { askGateway } from './askGateway';
+import { beginSession, endSession, sessionStore } from './session';
+
+/** A development build may use plain HTTP on the home network. The web app has no choice of server. */
+export const serverSchema = __DEV__ || !gatewayAddress.isChangeable ? gatewayOriginSchema : secureGatewayOriginSchema;
+
+interface Applicant extends Credentials {
+    server: string;
+}
+
+async function enter(route: string, { server, email, password }: Applicant, signal: AbortSignal): Promise<void> {
+    const answer = await askGateway({
+        gatewayUrl: server,
+        route,
+        method: 'POST',
+        data: { email, password },
+        signal,
+    }).catch((error: unknown) => {
+        // No device is involved here, so a bare 404 comes from some other site.
+        if (Failure.from(error).code !== 'device_unreachable') throw error;
+    });
+    const account = accountSchema.safeParse(answer);
+    if (!account.success) throw new Failure('invalid', `${server} is not a Nas File Access server`);
+    await beginSession(server, account.data);
+}
+
+export function signIn(applicant: Applicant, signal: AbortSignal): Promise<void> {
+    return enter('/auth/login', applicant, signal);
+}
+
+export function register(applicant: Applicant, signal: AbortSignal): Promise<void> {
+    return enter('/auth/register', applicant, signal);
+}
+
+/** Never waits for the server. One that cannot be told lets the forgotten token expire. */
+export async function signOut(): Promise<void> {
+    const { gatewayUrl } = sessionStore.getState();
+    send({ gatewayUrl, route: '/auth/logout', method: 'POST', headers: authHeaders() }).catch(() => undefined);
+    await endSession();
+}
