@@ -1,11 +1,11 @@
 import type { Page } from '@nfa/common';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Endpoint } from '@/lib/services/api/client';
 import { Failure } from '@/lib/services/api/failure';
 import type { RemoteResource, RemoteState } from '@/lib/services/remote/remoteResource';
-import { resourceAt } from '@/lib/services/remote/resources';
+import { hold, resourceAt, watch } from '@/lib/services/remote/resources';
 import { useNetwork } from './useConnection';
 
 export interface Remote<Data> {
@@ -28,10 +28,12 @@ const OFFLINE = Failure.ofOutage('offline');
 type Watched<Body> = Omit<Remote<Body>, 'data'> & Pick<RemoteState<Body>, 'answers'>;
 
 function useWatched<Body>(resource: RemoteResource<Body>): Watched<Body> {
-    useFocusEffect(useCallback(() => resource.watch(), [resource]));
+    useEffect(() => hold(resource), [resource]);
+    useFocusEffect(useCallback(() => watch(resource), [resource]));
     const answers = useStore(resource.store, (state) => state.answers);
     const failure = useStore(resource.store, (state) => state.failure);
-    const error = useNetwork() === 'offline' ? OFFLINE : failure;
+    const isRestored = useStore(resource.store, (state) => state.isRestored);
+    const error = useNetwork() === 'offline' && isRestored ? OFFLINE : failure;
     const reload = useCallback(() => resource.refresh(), [resource]);
     return { answers, error, reload, isLoading: answers.length === 0 && !error };
 }
@@ -49,7 +51,7 @@ export function useRemoteList<Entry>(endpoint: Endpoint): RemoteList<Entry> {
         () => (answers.length > 0 ? answers.flatMap(({ body }) => body.entries) : undefined),
         [answers],
     );
-    const loadMore = useCallback(() => void resource.loadMore(), [resource]);
+    const loadMore = useCallback(() => resource.loadMore(), [resource]);
     const lastPage = answers.at(-1)?.body;
     return {
         ...status,

@@ -1,125 +1,160 @@
-import { retryDelayMs, type Page } from '@nfa/common';
+import { LIMITS, type Page } from '@nfa/common';
 import { createStore } from 'zustand/vanilla';
 import { send, pathOf, type Endpoint } from '../api/client';
 import { Failure } from '../api/failure';
 import { waitToRetry } from '../api/retries';
+import { connectionStore, outageOf } from '../connection';
 import type { Answer, AnswerCache } from './answerCache';
+import { untilRecovered } from './recovery';
 
-/** After the three retries, a screen that stays open keeps looking at this pace, so that it recovers by itself. */
-const RECOVERY_INTERVAL_MS = 30_000;
 const INDEXING_INTERVAL_MS = 3_000;
 
 export interface RemoteState<Body> {
     /** One answer for a plain route; the pages loaded so far for a paged one. Empty until something is known. */
     answers: readonly Answer<Body>[];
     failure: Failure | null;
+    /** Whether the phone's disk has been searched for a cached copy. */
+    isRestored: boolean;
 }
 
 function asPage(answer: Answer<unknown> | undefined): Partial<Page<unknown>> {
     return answer?.body ?? {};
 }
 
+function isFolderListing({ route, params }: Endpoint): boolean {
+    return route === '/files' && params?.q === undefined;
+}
+
+/** A folder has one cached listing whatever its order, so that choosing another order loses none for offline use. */
+function cacheNameOf(endpoint: Endpoint): string {
+    const { sort, order, ...unordered } = endpoint.params ?? {};
+    return pathOf(isFolderListing(endpoint) ? { ...endpoint, params: unordered } : endpoint);
+}
+
 /** A GET route's data: painted from the cache, then kept fresh for as long as a screen watches it. */
 export class RemoteResource<Body> {
-    readonly store = createStore<RemoteState<Body>>(() => ({ answers: [], failure: null }));
-    readonly endpoint: Endpoint;
+    readonly store = createStore<RemoteState<Body>>(() => ({ answers: [], failure: null, isRestored: false }));
+    readonly #endpoint: Endpoint;
     readonly #cache: AnswerCache;
     #restoring: Promise<void> | undefined;
     #running: AbortController | undefined;
-    #watchers = 0;
     #wantedPages = 1;
 
     constructor(endpoint: Endpoint, cache: AnswerCache) {
-        this.endpoint = endpoint;
+        this.#endpoint = endpoint;
         this.#cache = cache;
     }
 
-    get isWatched(): boolean {
-        return this.#watchers > 0;
+    /** Neither loading nor waiting to try again. */
+    get isIdle(): boolean {
+        return !this.#running;
     }
 
-    /** Returns the way to stop watching. */
-    watch(): () => void {
-        if (++this.#watchers === 1) void this.refresh();
-        return () => {
-            if (--this.#watchers === 0) this.stop();
-        };
-    }
-
+    /** Also forgets a refusal, whose cause may be gone by the next visit. */
     stop(): void {
         this.#running?.abort();
+        this.#running = undefined;
+        if (!this.store.getState().failure?.outage) this.store.setState({ failure: null });
     }
 
-    /** Resolves after the first attempt, failed or not; retries go on behind it. */
+    /** Resolves after the first attempt, failed or not; retries go on behind it until `stop`. */
     refresh(): Promise<void> {
-        return this.#load({ keptPages: 0, failures: 0 });
+        // A cached copy keeps its banner while the outage is known to last; anything else starts afresh.
+        const isStillOut = outageOf(connectionStore.getState(), this.#endpoint.deviceId) !== null;
+        if (!isStillOut || this.store.getState().answers.length === 0) this.store.setState({ failure: null });
+        return new Promise((resolve) => void this.#run(0, resolve));
     }
 
-    async loadMore(): Promise<void> {
+    loadMore(): void {
         const { answers } = this.store.getState();
-        if (this.#wantedPages > answers.length || !asPage(answers.at(-1)).nextCursor) return;
+        if (!asPage(answers.at(-1)).nextCursor) return;
         this.#wantedPages = answers.length + 1;
         // A load under way, or the retry that follows it, picks up the wanted page by itself.
-        if (!this.#running || this.#running.signal.aborted)
-            await this.#load({ keptPages: answers.length, failures: 0 });
+        if (this.isIdle) void this.#run(answers.length);
     }
 
-    async #restore(): Promise<void> {
-        const answers = (await this.#cache.read<Body>(pathOf(this.endpoint))) ?? [];
-        this.#wantedPages = Math.max(answers.length, 1);
-        if (answers.length > 0) this.store.setState({ answers });
-    }
-
-    async #load({ keptPages, failures }: { keptPages: number; failures: number }): Promise<void> {
-        this.stop();
+    async #run(keptPages: number, onAttempted?: () => void): Promise<void> {
+        this.#running?.abort();
         const { signal } = (this.#running = new AbortController());
-        const repeatAfter = async (delayMs: number, failuresSoFar: number): Promise<void> => {
-            await waitToRetry(delayMs, signal);
-            if (!signal.aborted && this.isWatched) await this.#load({ keptPages: 0, failures: failuresSoFar });
+        const load = async (): Promise<void> => {
+            const answers = await this.#fetchPages(keptPages, signal);
+            if (!signal.aborted) this.#show(answers, null);
+            onAttempted?.();
+        };
+        const keepCachedCopy = (failure: Failure): void => {
+            keptPages = 0;
+            this.store.setState({ failure });
+            onAttempted?.();
         };
 
         try {
             await (this.#restoring ??= this.#restore());
-            const answers = await this.#fetchPages(keptPages, signal);
-            if (signal.aborted) return;
-            this.#show(answers, null);
-            if (asPage(answers[0]).indexing && this.#dependsOnIndex()) void repeatAfter(INDEXING_INTERVAL_MS, 0);
-            else this.#running = undefined;
+            await untilRecovered(load, keepCachedCopy, signal);
+            while (this.#awaitsIndex()) {
+                keptPages = 0;
+                await waitToRetry(INDEXING_INTERVAL_MS, signal);
+                await untilRecovered(load, keepCachedCopy, signal);
+            }
         } catch (error) {
             if (signal.aborted) return;
-            const failure = Failure.from(error);
+            // The device may no longer know the cursor, which says nothing about the list itself.
+            if (keptPages > 0) return void this.refresh();
             // A folder that is gone or forbidden must not live on in the cache.
-            this.#show(failure.isPassing ? this.store.getState().answers : [], failure);
-            if (failure.isPassing) void repeatAfter(retryDelayMs(failures + 1) ?? RECOVERY_INTERVAL_MS, failures + 1);
+            this.#show([], Failure.from(error));
+        } finally {
+            if (!signal.aborted) this.#running = undefined;
+            onAttempted?.();
         }
+        // A screen may ask for more while it is being shown the last page.
+        if (!signal.aborted && this.#wantedPages > this.store.getState().answers.length) this.loadMore();
+    }
+
+    async #restore(): Promise<void> {
+        const answers = await this.#cache.read<Body>(cacheNameOf(this.#endpoint));
+        this.#wantedPages = Math.max(answers.length, 1);
+        this.store.setState({ answers, isRestored: true });
     }
 
     /** A folder's listing is complete even while the device is still indexing. */
-    #dependsOnIndex(): boolean {
-        return this.endpoint.route !== '/files' || this.endpoint.params?.q !== undefined;
+    #awaitsIndex(): boolean {
+        return Boolean(asPage(this.store.getState().answers[0]).indexing) && !isFolderListing(this.#endpoint);
     }
 
     async #fetchPages(keptPages: number, signal: AbortSignal): Promise<Answer<Body>[]> {
         const known = this.store.getState().answers;
         const answers = known.slice(0, keptPages);
         do {
-            const previous = known[answers.length];
-            const response = await send<Body>({
-                ...this.endpoint,
-                params: { ...this.endpoint.params, cursor: asPage(answers.at(-1)).nextCursor ?? undefined },
-                headers: previous?.etag ? { 'If-None-Match': previous.etag } : {},
-                signal,
-            });
-            const etag = response.headers.etag as string | undefined;
-            answers.push(previous && response.status === 304 ? previous : { body: response.data, etag });
+            answers.push(await this.#fetchPage(asPage(answers.at(-1)).nextCursor, known[answers.length], signal));
         } while (answers.length < this.#wantedPages && asPage(answers.at(-1)).nextCursor);
         return answers;
+    }
+
+    async #fetchPage(
+        cursor: string | null | undefined,
+        known: Answer<Body> | undefined,
+        signal: AbortSignal,
+    ): Promise<Answer<Body>> {
+        // A small first page paints soon; large ones after it keep a long list's round trips few.
+        const paging = cursor ? { cursor, limit: LIMITS.pageSize } : {};
+        const endpoint = { ...this.#endpoint, params: { ...this.#endpoint.params, ...paging } };
+        const url = pathOf(endpoint);
+        const knownTag = known?.url === url ? known.etag : undefined;
+        const response = await send<Body>({
+            ...endpoint,
+            headers: knownTag ? { 'If-None-Match': knownTag } : {},
+            signal,
+        });
+        const etag = response.headers.etag as string | undefined;
+        // The system's own HTTP cache may turn a 304 into the 200 that it holds.
+        return known && knownTag && (response.status === 304 || etag === knownTag)
+            ? known
+            : { url, body: response.data, etag };
     }
 
     #show(answers: readonly Answer<Body>[], failure: Failure | null): void {
         const known = this.store.getState().answers;
         const isUnchanged = answers.length === known.length && answers.every((answer, page) => answer === known[page]);
         this.store.setState({ answers: isUnchanged ? known : answers, failure });
-        if (!isUnchanged) this.#cache.write(pathOf(this.endpoint), answers);
+        void this.#cache.keep(cacheNameOf(this.#endpoint), answers, isUnchanged);
     }
 }
