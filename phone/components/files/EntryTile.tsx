@@ -1,0 +1,26 @@
+import type { FileEntry } from '@nfa/common';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { formatDate, formatSize } from '@/lib/format';
+import { Thumbnail } from './Thumbnail';
+
+export function EntryTile({ entry }: { entry: FileEntry }): ReactElement {
+    return (
+        <View style={styles.tile}>
+            <Thumbnail entry={entry} size={88} radius={12} />
+            <AppText variant="detail" centered numberOfLines={2} style={styles.name}>
+                {entry.name}
+            </AppText>
+            <AppText variant="caption" tone="muted" centered>
+                {formatDate(entry.modifiedAt)}
+                {!entry.isFolder && `\n${formatSize(entry.size)}`}
+            </AppText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    tile: { alignItems: 'center', paddingHorizontal: 8, paddingVertical: 10 },
+    name: { marginTop: 6, width: '100%' },
+});
