@@ -72,6 +72,8 @@ export const streamQualitySchema = z.enum(['original', 'medium', 'low']);
 export const playbackQuerySchema = pathQuerySchema.extend({
     quality: z.string().trim().toLowerCase().pipe(streamQualitySchema).default('original'),
     accept: acceptSchema,
+    /** Where the player will begin, so that a conversion can start there while the answer travels. */
+    startSec: z.coerce.number().min(0).default(0),
 });
 
 export const playbackSchema = z.object({
