@@ -1,6 +1,6 @@
 import { ApiError, type Page } from '@nfa/common';
+import { parseJson } from '@nfa/common/server/parseJson';
 import { z } from 'zod';
-import { parseJson } from '../share/versionedJson.ts';
 
 /** The sort values of an entry. A cursor holds those of a page's last one, so it stays good while files come and go. */
 export type Position = (string | number)[];
@@ -12,7 +12,7 @@ const cursorSchema = z.array(z.union([z.string(), z.number()]));
 /** `list` names the list and its order, so that a cursor from another is refused. */
 export function readCursor(list: string, length: number, cursor: string | undefined): Position | undefined {
     if (!cursor) return undefined;
-    const [owner, ...position] = parseJson(Buffer.from(cursor, 'base64url').toString(), cursorSchema) ?? [];
+    const [owner, ...position] = parseJson(cursorSchema, Buffer.from(cursor, 'base64url').toString()) ?? [];
     if (owner === list && position.length === length) return position;
     throw new ApiError('invalid', 'This cursor does not belong to this list. Start again from the first page.');
 }

@@ -1,3 +1,4 @@
+import { join, relative } from 'node:path';
 import { joinPath, type FileEntry } from '@nfa/common';
 import { mimeTypeOf } from '../files/mimeTypes.ts';
 
@@ -36,4 +37,9 @@ export function toFileEntry(deviceId: string, folder: string, row: EntryRow): Fi
         durationSec: row.durationSec ?? undefined,
         liveVideoPath: row.liveVideoPath ?? undefined,
     };
+}
+
+/** What was found below a link to a folder keeps the path by which it was asked for. */
+export function rebase(path: string, indexedFolder: string, askedFolder: string): string {
+    return indexedFolder === askedFolder ? path : join(askedFolder, relative(indexedFolder, path));
 }

@@ -1,5 +1,13 @@
 import { hash } from 'node:crypto';
-import { filesQuerySchema, parseInput } from '@nfa/common';
+import {
+    ApiError,
+    filesQuerySchema,
+    mediaQuerySchema,
+    MESSAGES,
+    parseInput,
+    photosQuerySchema,
+    supportsMediaLibrary,
+} from '@nfa/common';
 import { Router, type Request, type RequestHandler } from 'express';
 import type { AgentContext, Feature } from '../feature.ts';
 import { clientHolds } from '../files/entityTags.ts';
@@ -15,11 +23,21 @@ function revalidated(answer: (request: Request) => Promise<unknown>): RequestHan
     };
 }
 
-export function catalogFeature({ catalog }: AgentContext): Feature {
-    const router = Router();
-    router.get(
-        '/files',
-        revalidated(({ query }) => catalog.list(parseInput(filesQuerySchema, query))),
-    );
-    return { router };
+export function catalogFeature({ catalog: { library }, device }: AgentContext): Feature {
+    const files = revalidated((request) => {
+        const query = parseInput(filesQuerySchema, request.query);
+        return query.q || query.type ? library.search(query) : library.folder(query);
+    });
+    const photos = revalidated((request) => library.photos(parseInput(photosQuerySchema, request.query)));
+    const days = revalidated(() => library.days());
+    const media = revalidated((request) => {
+        if (!supportsMediaLibrary(device.model, device.firmware)) {
+            throw new ApiError('firmware_too_old', MESSAGES.firmwareTooOld);
+        }
+        const query = parseInput(mediaQuerySchema, request.query);
+        return library[query.view](query);
+    });
+    return {
+        router: Router().get('/files', files).get('/photos', photos).get('/photos/days', days).get('/media', media),
+    };
 }

@@ -8,7 +8,7 @@ export const SORT_COLUMNS: Record<FileSort, string[]> = {
 };
 
 /** Text in a form whose plain order is natural order: no case, no accents, and 2 before 10. */
-export function naturalKey(text: string): string {
+function naturalKey(text: string): string {
     // A number is led by its length, so that a longer one sorts later.
     return foldText(text).replace(
         /0*(\d+)/g,
@@ -25,4 +25,9 @@ export function sortKeyOf(name: string): string {
         /[\ud7ff-\uffff]/g,
         (unit) => `\ud7ff${String.fromCharCode(unit.charCodeAt(0) - 0xd000)}`,
     );
+}
+
+/** Orders artists and albums, and is the same for names that differ only in case, accents or spacing. */
+export function groupKeyOf(name: string): string {
+    return sortKeyOf(foldText(name).trim().replace(/\s+/g, ' '));
 }

@@ -17,9 +17,14 @@ async function moveOntoPlaceholder(from: string, to: string, isFolder: boolean):
 
 /**
  * Moves within one disk, and fails with EEXIST where `to` is taken, even by something that appears at the same
- * moment. A plain rename would replace it without a word.
+ * moment. A plain rename would replace it without a word. `beforePlaceholder` is called where a crash could leave an
+ * empty file at `to`.
  */
-export async function moveWithoutOverwrite(from: string, to: string): Promise<void> {
+export async function moveWithoutOverwrite(
+    from: string,
+    to: string,
+    beforePlaceholder?: () => Promise<void>,
+): Promise<void> {
     const stats = await lstat(from);
     if (!stats.isFile()) return moveOntoPlaceholder(from, to, stats.isDirectory());
     try {
@@ -27,6 +32,7 @@ export async function moveWithoutOverwrite(from: string, to: string): Promise<vo
     } catch (error) {
         if (['EEXIST', 'EXDEV'].includes(systemCodeOf(error) ?? '')) throw error;
         // FAT and many network disks have no hard links, and Linux allows none to another user's file.
+        await beforePlaceholder?.();
         return moveOntoPlaceholder(from, to, false);
     }
     try {

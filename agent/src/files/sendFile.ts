@@ -7,7 +7,7 @@ import type { Located } from '../share/share.ts';
 import { clientHolds, listsTag } from './entityTags.ts';
 import { mimeTypeOf } from './mimeTypes.ts';
 
-const CHUNK_BYTES = 256 * KIB;
+const CHUNK_BYTES = 512 * KIB;
 
 // Whatever took the file's place since it was located, a link is not followed and a pipe is not waited for.
 const READ_FLAGS = constants.O_RDONLY | constants.O_NOFOLLOW | constants.O_NONBLOCK;

@@ -47,22 +47,21 @@ async function liesWithin(folder: string, path: string): Promise<boolean> {
 export class Share {
     readonly root: string;
     readonly #presence: Presence;
-    readonly #privateDirs: string[];
+    /** Undefined where the agent's data folder lies outside the share. */
+    readonly #dataDir: string | undefined;
 
-    private constructor(presence: Presence, privateDirs: string[]) {
+    private constructor(presence: Presence, dataDir: string) {
         this.root = presence.root;
         this.#presence = presence;
-        this.#privateDirs = privateDirs.filter((folder) => isWithin(this.root, folder));
+        this.#dataDir = isWithin(this.root, dataDir) ? dataDir : undefined;
     }
 
-    /** `otherDataDirs` are kept as secret as the agent's own: that of a gateway on the same machine. */
-    static async open(shareDir: string, dataDir: string, otherDataDirs: string[] = []): Promise<Share> {
-        const privateDirs = await Promise.all([dataDir, ...otherDataDirs].map((folder) => realpath(folder)));
-        const presence = await Presence.open(shareDir, dataDir);
-        if (privateDirs.includes(presence.root)) {
+    static async open(shareDir: string, dataDir: string): Promise<Share> {
+        const realDataDir = await realpath(dataDir);
+        if (realDataDir === (await realpath(shareDir).catch(() => undefined))) {
             throw new StartupError('The data folder holds secrets, so it cannot be the folder to share.');
         }
-        return new Share(presence, privateDirs);
+        return new Share(await Presence.open(shareDir, dataDir), realDataDir);
     }
 
     /** Call before every write. */
@@ -77,8 +76,8 @@ export class Share {
 
     /** Tells which of a folder's names clients see. */
     visibilityIn(realFolder: string): (name: string) => boolean {
-        const secret = this.#privateDirs.filter((folder) => parentPath(folder) === realFolder).map(baseName);
-        return (name) => !isHiddenName(name) && !secret.includes(name);
+        const secret = this.#dataDir && parentPath(this.#dataDir) === realFolder && baseName(this.#dataDir);
+        return (name) => !isHiddenName(name) && name !== secret;
     }
 
     async locate(path: string): Promise<Located> {
@@ -114,10 +113,8 @@ export class Share {
         await this.assertAvailable();
         const realPath = join((await this.locate(parentPath(path))).realPath, baseName(path));
         await this.#assertVisible(path, realPath);
-        for (const folder of this.#privateDirs) {
-            if (await liesWithin(realPath, folder)) {
-                throw new ApiError('forbidden', "This folder holds the device's own settings, so it must stay");
-            }
+        if (this.#dataDir && (await liesWithin(realPath, this.#dataDir))) {
+            throw new ApiError('forbidden', "This folder holds the device's own settings, so it must stay");
         }
         return { path, realPath, stats: await lstat(realPath) };
     }
@@ -144,8 +141,10 @@ export class Share {
     }
 
     async #assertVisible(path: string, realPath: string): Promise<void> {
-        let isVisible = isWithin(this.root, realPath) && !pathSegments(path + this.pathOf(realPath)).some(isHiddenName);
-        for (const folder of this.#privateDirs) isVisible &&= !(await liesWithin(folder, realPath));
+        const isVisible =
+            isWithin(this.root, realPath) &&
+            !pathSegments(path + this.pathOf(realPath)).some(isHiddenName) &&
+            !(this.#dataDir && (await liesWithin(this.#dataDir, realPath)));
         if (!isVisible) throw new ApiError('not_found', MESSAGES.fileGone);
     }
 }

@@ -1,24 +1,17 @@
 import { readFile, rename, writeFile } from 'node:fs/promises';
 import { assertKnownFormat } from '@nfa/common/server/database';
+import { parseJson } from '@nfa/common/server/parseJson';
 import { z } from 'zod';
 import { undefinedIfMissing } from './fileErrors.ts';
 
 const FORMAT = 1;
 const formatSchema = z.object({ format: z.int() });
 
-export function parseJson<Value>(text: string, schema: z.ZodType<Value>): Value | undefined {
-    try {
-        return schema.parse(JSON.parse(text));
-    } catch {
-        return undefined;
-    }
-}
-
 /** Undefined where the file is missing or damaged. One from a newer release is refused. */
 export async function readVersionedJson<Value>(file: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
     const text = (await readFile(file, 'utf8').catch(undefinedIfMissing)) ?? '';
-    assertKnownFormat(file, parseJson(text, formatSchema)?.format ?? FORMAT, FORMAT);
-    return parseJson(text, schema);
+    assertKnownFormat(file, parseJson(formatSchema, text)?.format ?? FORMAT, FORMAT);
+    return parseJson(schema, text);
 }
 
 export async function writeVersionedJson(file: string, value: object): Promise<void> {

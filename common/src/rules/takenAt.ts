@@ -16,3 +16,10 @@ export const daySchema = z.iso.date('A day must look like 2024-01-12');
 export function dayOf(takenAt: string): string {
     return takenAt.slice(0, 10);
 }
+
+/** An instant as the wall clock at an offset from UTC: by default, the one that this machine's zone had then. */
+export function takenAtOf(instant: Date, offsetMinutes = -Math.round(instant.getTimezoneOffset())): string {
+    const wallClock = new Date(instant.getTime() + offsetMinutes * 60_000).toISOString().slice(0, 19);
+    const offset = new Date(Math.abs(offsetMinutes) * 60_000).toISOString().slice(11, 16);
+    return `${wallClock}${offsetMinutes < 0 ? '-' : '+'}${offset}`;
+}

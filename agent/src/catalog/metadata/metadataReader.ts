@@ -1,0 +1,48 @@
+import { join } from 'node:path';
+import { baseName, parentPath } from '@nfa/common';
+import PQueue from 'p-queue';
+import type { Share } from '../../share/share.ts';
+import type { IndexStore } from '../store/indexStore.ts';
+import { filesDueForReading, mediaFilesAt, saveReadings, type MediaFile } from '../store/readings.ts';
+import { ReaderProcess } from './readerProcess.ts';
+
+const FILES_PER_WRITE = 100;
+
+/** Fills in dates, sizes and tags for the files whose names are in the index. */
+export class MetadataReader {
+    readonly #share: Share;
+    readonly #store: IndexStore;
+    readonly #process = new ReaderProcess();
+    // Enough to keep the process busy, and few enough for an upload not to wait behind them.
+    readonly #turns = new PQueue({ concurrency: 8 });
+
+    constructor(share: Share, store: IndexStore) {
+        this.#share = share;
+        this.#store = store;
+    }
+
+    /** Reads some of the files that are due, and tells whether there were any. */
+    async readSome(): Promise<boolean> {
+        const files = await filesDueForReading(this.#store, FILES_PER_WRITE);
+        await this.#read(files, 0);
+        return files.length > 0;
+    }
+
+    async readNow(path: string): Promise<void> {
+        await this.#read(await mediaFilesAt(this.#store, parentPath(path), baseName(path)), 1);
+    }
+
+    close(): void {
+        this.#process.close();
+    }
+
+    async #read(files: MediaFile[], priority: number): Promise<void> {
+        const tasks = files.map((file) => async () => {
+            const realPath = join(this.#share.root, file.folder, file.name);
+            return { file, metadata: await this.#process.read({ realPath, kind: file.kind }) };
+        });
+        const readings = await this.#turns.addAll(tasks, { priority });
+        if (readings.some(({ metadata }) => metadata.failure)) await this.#share.assertAvailable();
+        await saveReadings(this.#store, readings);
+    }
+}

@@ -1,0 +1,154 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { ApiError, ROOT_PATH } from '@nfa/common';
+import type { Located, Share } from '../../share/share.ts';
+import { stampOf } from '../../share/stamp.ts';
+import { MetadataReader } from '../metadata/metadataReader.ts';
+import { loadGivenDates } from '../store/givenDates.ts';
+import type { IndexStore } from '../store/indexStore.ts';
+import { Chore } from './chore.ts';
+import { NameScanner } from './nameScanner.ts';
+import { isOnNetworkDisk } from './networkDisks.ts';
+import { WatchedFolders, type WatchedFolder } from './watchedFolders.ts';
+
+/** Lets the events of one copy gather. */
+const GATHER_MS = 300;
+
+/** A listing that the index cannot serve by then comes from the disk. */
+const LONGEST_WAIT_MS = 200;
+
+/** Unwatched folders are read again no sooner than this, and for a tenth of the time at most. */
+const SHORTEST_REST_MS = 2000;
+const REST_PER_SCAN = 10;
+
+/** Decides what is read when. Every step follows from a start, an event or a visit: no clock wakes the disks. */
+export class Indexer {
+    readonly names: NameScanner;
+    readonly metadata: MetadataReader;
+    readonly #share: Share;
+    readonly #store: IndexStore;
+    readonly #onFailure: (error: unknown) => void;
+    readonly #watched: WatchedFolders;
+    readonly #stop = new AbortController();
+
+    readonly #toScan = new Set<string>();
+    readonly #changed = new Set<WatchedFolder>();
+    readonly #scanning = this.#chore(() => this.#scan());
+    readonly #following = this.#chore(() => this.#followChanges());
+    readonly #reading = this.#chore(() => this.#readMetadata());
+
+    #isIndexing = true;
+    #isOnNetworkDisk = false;
+    #restUntil = 0;
+
+    constructor(share: Share, store: IndexStore, onFailure: (error: unknown) => void) {
+        this.#share = share;
+        this.#store = store;
+        this.#onFailure = onFailure;
+        const requestScan = (path: string): void => this.#requestScan(path);
+        this.#watched = new WatchedFolders(share, {
+            trackLost: requestScan,
+            namesChanged: (folder) => {
+                this.#changed.add(folder);
+                this.#following.wake();
+            },
+        });
+        this.names = new NameScanner({ share, store, watched: this.#watched, stopped: this.#stop.signal, requestScan });
+        this.metadata = new MetadataReader(share, store);
+        requestScan(ROOT_PATH);
+    }
+
+    /** True until the whole share, metadata included, has been read since the agent started or its disk came back. */
+    get isIndexing(): boolean {
+        return this.#isIndexing;
+    }
+
+    /** Someone is using the device, so this is the time to look at whatever no watch covers. */
+    noteVisit(): void {
+        if (this.#scanning.isBusy) return;
+        if (!this.#watched.get(ROOT_PATH)) return this.#requestScan(ROOT_PATH);
+        if (performance.now() < this.#restUntil) return;
+        this.#restUntil = performance.now() + SHORTEST_REST_MS;
+        for (const folder of this.#watched.all()) {
+            if (!this.#isFollowed(folder)) this.#requestScan(folder.path);
+        }
+    }
+
+    /** Whether the index can vouch for this folder as it is now. */
+    async isCurrent({ realPath, stats }: Located): Promise<boolean> {
+        const folder = this.#watched.get(this.#share.pathOf(realPath));
+        if (!folder || !this.#isFollowed(folder)) return false;
+        const stampBefore = folder.stamp;
+        const caughtUp = this.names.catchUp(folder).catch((error: unknown) => this.#fail(error));
+        if (await Promise.race([caughtUp, sleep(LONGEST_WAIT_MS, 'late', { ref: false })])) return false;
+        const hasChangedUnheard = folder.stamp === stampBefore && folder.stamp !== stampOf(stats);
+        if (hasChangedUnheard) this.#requestScan(folder.path);
+        return this.#isFollowed(folder);
+    }
+
+    async close(): Promise<void> {
+        this.#stop.abort();
+        this.metadata.close();
+        await Promise.all([this.#scanning, this.#following, this.#reading].map((chore) => chore.rested()));
+        this.#watched.forgetAll();
+    }
+
+    #isFollowed(folder: WatchedFolder): boolean {
+        const isTrusted = folder.isScanned && !this.#toScan.has(folder.path);
+        return isTrusted && this.#watched.isWatched(folder) && !this.#isOnNetworkDisk;
+    }
+
+    #requestScan(path: string): void {
+        this.#toScan.add(path);
+        this.#scanning.wake();
+    }
+
+    async #scan(): Promise<void> {
+        const startedAt = performance.now();
+        for (const path of this.#toScan) {
+            this.#stop.signal.throwIfAborted();
+            this.#toScan.delete(path);
+            if (!this.#watched.get(ROOT_PATH)) await this.#meetShare();
+            await this.names.scanFolder(path).catch((error: unknown) => this.#fail(error));
+        }
+        this.#restUntil = performance.now() + REST_PER_SCAN * (performance.now() - startedAt);
+        this.#reading.wake();
+    }
+
+    async #meetShare(): Promise<void> {
+        await this.#share.assertAvailable();
+        this.#isIndexing = true;
+        this.#isOnNetworkDisk = await isOnNetworkDisk(this.#share.root);
+        await loadGivenDates(this.#share, this.#store).catch((error: unknown) => this.#fail(error));
+    }
+
+    async #followChanges(): Promise<void> {
+        await sleep(GATHER_MS, undefined, { signal: this.#stop.signal });
+        for (const folder of [...this.#changed]) {
+            this.#changed.delete(folder);
+            await this.names.catchUp(folder).catch((error: unknown) => this.#fail(error));
+        }
+        this.#reading.wake();
+    }
+
+    async #readMetadata(): Promise<void> {
+        if (this.#isIndexing) await this.#scanning.rested();
+        if (await this.metadata.readSome()) this.#reading.wake();
+        else if (!this.#scanning.isBusy) this.#isIndexing = false;
+    }
+
+    #chore(step: () => Promise<void>): Chore {
+        return new Chore(async () => {
+            if (!this.#stop.signal.aborted) await step().catch((error: unknown) => this.#fail(error));
+        });
+    }
+
+    #fail(error: unknown): void {
+        if (this.#stop.signal.aborted) return;
+        if (!(error instanceof ApiError && error.code === 'share_unavailable')) return this.#onFailure(error);
+        // The index stays as it is, and each visit looks whether the disk is back.
+        this.#toScan.clear();
+        this.#changed.clear();
+        this.#watched.forgetAll();
+        this.#isIndexing = false;
+    }
+}
