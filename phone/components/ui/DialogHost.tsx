@@ -35,7 +35,7 @@ function Dialog({ request, close }: OpenDialog): ReactElement {
 
     return (
         <Overlay label={request.title} onClose={cancel} style={styles.centre}>
-            <View style={[styles.dialog, { backgroundColor: colors.sheet }]}>
+            <View testID="dialog" style={[styles.dialog, { backgroundColor: colors.sheet }]}>
                 <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
                     <AppText role="heading" variant="heading">
                         {request.title}
@@ -43,6 +43,7 @@ function Dialog({ request, close }: OpenDialog): ReactElement {
                     {request.message ? <AppText tone="muted">{request.message}</AppText> : null}
                     {field && (
                         <TextField
+                            testID="dialog-field"
                             autoFocus
                             selectTextOnFocus
                             label={field.label}
