@@ -1,0 +1,62 @@
+import { MESSAGES } from '@nfa/common';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { RemoteView } from '@/components/ui/RemoteView';
+import type { RemoteList } from '@/hooks/useRemote';
+
+const EMPTY = {
+    music: { icon: 'audio', title: 'No music here', message: 'Songs that you put on the device appear by themselves.' },
+    videos: {
+        icon: 'video',
+        title: 'No videos here',
+        message: 'Videos that you put on the device appear by themselves.',
+    },
+    indexing: { icon: 'waiting', title: 'Building the library', message: 'The device is still reading its files.' },
+} as const;
+
+interface LibraryListProps<Entry> {
+    list: RemoteList<Entry>;
+    holds: 'music' | 'videos';
+    header?: ReactElement;
+    children: (entry: Entry) => ReactElement;
+}
+
+export function FirmwareNote(): ReactElement {
+    return (
+        <Placeholder
+            icon="device"
+            title={MESSAGES.firmwareTooOld}
+            message="Until then, your music and videos play from the Files tab."
+        />
+    );
+}
+
+export function LibraryList<Entry>({ list, holds, header, children }: LibraryListProps<Entry>): ReactElement {
+    const [isRefreshing, setIsRefreshing] = useState(false);
+    const refresh = (): void => {
+        setIsRefreshing(true);
+        void list.reload().then(() => setIsRefreshing(false));
+    };
+
+    if (list.error?.code === 'firmware_too_old') return <FirmwareNote />;
+    return (
+        <RemoteView remote={list}>
+            {(entries) =>
+                entries.length === 0 ? (
+                    <Placeholder {...EMPTY[list.isIndexing ? 'indexing' : holds]} />
+                ) : (
+                    <FlashList
+                        data={entries}
+                        renderItem={({ item }) => children(item)}
+                        ListHeaderComponent={header}
+                        onEndReached={list.loadMore}
+                        onEndReachedThreshold={2}
+                        refreshing={isRefreshing}
+                        onRefresh={refresh}
+                    />
+                )
+            }
+        </RemoteView>
+    );
+}

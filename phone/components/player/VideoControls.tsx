@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { FORM_WIDTH, GUTTER } from '@/constants/layout';
+import { useFullScreen } from '@/hooks/useFullScreen';
+import { useStream } from '@/hooks/usePlayback';
+import { useTheme } from '@/hooks/useTheme';
+import type { Stream } from '@/lib/services/playback/stream';
+import { PlayButton } from './PlayButton';
+import { QualityButton } from './QualityButton';
+import { SeekBar, SKIP_SEC } from './SeekBar';
+import { StreamNotice } from './StreamNotice';
+
+const HIDE_AFTER_MS = 3_500;
+
+/** They go out of sight while the video plays untouched, but stay within a screen reader's and a keyboard's reach. */
+export function VideoControls({ stream }: { stream: Stream }): ReactElement {
+    const { colors } = useTheme();
+    const insets = useSafeAreaInsets();
+    const navigation = useNavigation();
+    const { width = 0, height = 0 } = useStream(stream, 'source')?.playback ?? stream.entry;
+    const fullScreen = useFullScreen(height > width);
+
+    const [phase, wantsPlay] = [useStream(stream, 'phase'), useStream(stream, 'wantsPlay')];
+    const isRunning = phase === 'ready' && wantsPlay;
+    const [touchedAt, setTouchedAt] = useState<number | null>(0);
+    const isShown = !isRunning || touchedAt !== null;
+    const wake = (): void => setTouchedAt(Date.now());
+    useEffect(() => {
+        if (!isRunning || touchedAt === null) return;
+        const timer = setTimeout(() => setTouchedAt(null), HIDE_AFTER_MS);
+        return () => clearTimeout(timer);
+    }, [isRunning, touchedAt]);
+
+    const bar = {
+        backgroundColor: colors.scrim,
+        paddingLeft: insets.left + GUTTER,
+        paddingRight: insets.right + GUTTER,
+    };
+    return (
+        <View style={styles.fill} onPointerMove={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && wake()}>
+            <StatusBar style="light" hidden={!isShown || fullScreen.isOn} />
+            <Pressable
+                aria-hidden
+                tabIndex={-1}
+                testID="video-backdrop"
+                onPress={() => (isShown ? setTouchedAt(null) : wake())}
+                style={[StyleSheet.absoluteFill, !isShown && styles.onTop]}
+            />
+            <View onTouchStart={wake} onFocus={wake} style={[styles.controls, !isShown && styles.hidden]}>
+                <View style={[styles.row, styles.header, bar, { paddingTop: insets.top + 8 }]}>
+                    <IconButton icon="close" label="Close" kind="round" onPress={() => navigation.goBack()} />
+                    <AppText role="heading" weight="semibold" numberOfLines={1} style={styles.fill}>
+                        {stream.entry.name}
+                    </AppText>
+                </View>
+                <View style={[StyleSheet.absoluteFill, styles.row, styles.transport]}>
+                    <IconButton
+                        icon="skipBack"
+                        label={`Back ${SKIP_SEC} seconds`}
+                        kind="round"
+                        size={52}
+                        onPress={() => stream.seekBy(-SKIP_SEC)}
+                    />
+                    <PlayButton stream={stream} kind="round" size={72} />
+                    <IconButton
+                        icon="skipForward"
+                        label={`Forward ${SKIP_SEC} seconds`}
+                        kind="round"
+                        size={52}
+                        onPress={() => stream.seekBy(SKIP_SEC)}
+                    />
+                </View>
+                <StreamNotice stream={stream} style={styles.notice} />
+                <View style={[styles.footer, bar, { paddingBottom: insets.bottom + 8 }]}>
+                    <SeekBar stream={stream} onTouch={wake} />
+                    <View style={[styles.row, styles.spread]}>
+                        <QualityButton stream={stream} />
+                        {fullScreen.toggle && (
+                            <IconButton
+                                icon={fullScreen.isOn ? 'exitFullScreen' : 'fullScreen'}
+                                label={fullScreen.isOn ? 'Exit full screen' : 'Full screen'}
+                                onPress={fullScreen.toggle}
+                            />
+                        )}
+                    </View>
+                </View>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    onTop: { zIndex: 1 },
+    hidden: { opacity: 0 },
+    controls: { flex: 1, pointerEvents: 'box-none' },
+    row: { flexDirection: 'row', alignItems: 'center' },
+    header: { gap: 12, paddingBottom: 8 },
+    transport: { justifyContent: 'center', gap: 32, pointerEvents: 'box-none' },
+    notice: { alignSelf: 'center', width: '92%', maxWidth: FORM_WIDTH, marginTop: 8 },
+    footer: { marginTop: 'auto' },
+    spread: { justifyContent: 'space-between', marginTop: 4 },
+});
