@@ -1,0 +1,70 @@
+import { formatCount, formatNumber } from '@/lib/format';
+import type { LibraryAccess } from '@/lib/platform/photoLibrary';
+import { WAIT_MESSAGES } from '../transfers/waitReason';
+import type { QueueSummary } from '../uploads/taskList';
+import type { BackupConfig } from './backupConfig';
+
+export interface BackupState {
+    config: BackupConfig;
+    /** As the last scan found it. Null before the first, when the numbers below mean nothing yet. */
+    access: LibraryAccess | null;
+    /** Photos and videos in the chosen albums. */
+    total: number;
+    backedUp: number;
+    /** Backed up once, then found gone from the device. They are not among `backedUp`. */
+    missing: number;
+    /** Why the library, or a part of it, could not be read. */
+    problem: string | null;
+}
+
+export type BackupPhase = 'off' | 'blocked' | 'looking' | 'empty' | 'waiting' | 'sending' | 'incomplete' | 'complete';
+
+export interface BackupStatus {
+    phase: BackupPhase;
+    line: string;
+}
+
+export function canRead(access: LibraryAccess | null): boolean {
+    return access === 'all' || access === 'limited';
+}
+
+export function countLeft({ counts }: QueueSummary): number {
+    return counts.queued + counts.uploading;
+}
+
+/** `3 photos`, `2 photos and 1 video`. */
+export function describeLeft(queue: QueueSummary): string {
+    const { videosLeft } = queue;
+    const photosLeft = countLeft(queue) - videosLeft;
+    const parts = [
+        photosLeft > 0 && formatCount(photosLeft, 'photo'),
+        videosLeft > 0 && formatCount(videosLeft, 'video'),
+    ];
+    return parts.filter(Boolean).join(' and ');
+}
+
+/** `Waiting for Wi-Fi, 3 photos`, or null while nothing waits. */
+export function describeWait(queue: QueueSummary): string | null {
+    return queue.waitReason && countLeft(queue) > 0
+        ? `${WAIT_MESSAGES[queue.waitReason]}, ${describeLeft(queue)}`
+        : null;
+}
+
+export function describeProgress({ backedUp, total }: BackupState): string {
+    return `${formatNumber(backedUp)} of ${formatNumber(total)} backed up`;
+}
+
+/** `complete` is what people delete photos on, so it is what remains when every doubt has been ruled out. */
+export function statusOf(state: BackupState, queue: QueueSummary): BackupStatus {
+    const { config, access, total, backedUp, problem } = state;
+    if (!config.enabled) return { phase: 'off', line: 'Backup is off' };
+    if (problem && total === 0) return { phase: 'blocked', line: 'Backup could not run' };
+    if (access === null) return { phase: 'looking', line: 'Looking for new photos…' };
+    if (!canRead(access)) return { phase: 'blocked', line: 'No access to your photos' };
+    if (total === 0) return { phase: 'empty', line: 'No photos to back up' };
+    const wait = describeWait(queue);
+    if (wait) return { phase: 'waiting', line: wait };
+    const line = describeProgress(state);
+    if (countLeft(queue) > 0) return { phase: 'sending', line };
+    return { phase: backedUp === total && !problem && access === 'all' ? 'complete' : 'incomplete', line };
+}
