@@ -1,3 +1,66 @@
-export default function PhotosScreen(): null {
-    return null;
+import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IndexingNote } from '@/components/files/IndexingNote';
+import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { IconButton } from '@/components/ui/IconButton';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { RemoteView } from '@/components/ui/RemoteView';
+import { useDeviceId } from '@/hooks/useDeviceId';
+import { useSetting } from '@/hooks/useSetting';
+import { useTimeline } from '@/hooks/useTimeline';
+import { changeSettings } from '@/lib/services/settings';
+import type { ScreenProps } from '@/navigation/routes';
+
+export default function PhotosScreen({ navigation }: ScreenProps<'Photos'>): ReactElement {
+    const deviceId = useDeviceId();
+    const order = useSetting('photoSort');
+    const photos = useTimeline(deviceId);
+    const shownDay = useRef<string>(undefined);
+    const noteDay = useCallback((day: string | undefined) => void (shownDay.current = day), []);
+
+    const canAct = photos.error === null && Boolean(photos.data?.total);
+    useLayoutEffect(() => {
+        navigation.setOptions({
+            headerRight: () => (
+                <View style={styles.actions}>
+                    <IconButton
+                        icon="sort"
+                        label={`Sort, ${order} first`}
+                        disabled={!canAct}
+                        onPress={() => changeSettings({ photoSort: order === 'newest' ? 'oldest' : 'newest' })}
+                    />
+                    <IconButton
+                        icon="slideshow"
+                        label="Slideshow"
+                        disabled={!canAct}
+                        onPress={() => navigation.navigate('Slideshow', { deviceId, from: shownDay.current })}
+                    />
+                </View>
+            ),
+        });
+    }, [navigation, deviceId, order, canAct]);
+
+    return (
+        <RemoteView remote={photos}>
+            {(timeline) => (
+                <>
+                    {photos.isIndexing && !photos.error && <IndexingNote />}
+                    {timeline.total > 0 ? (
+                        <PhotoGrid key={order} timeline={timeline} reload={photos.reload} onDayChange={noteDay} />
+                    ) : (
+                        <Placeholder
+                            icon="photos"
+                            title="No photos yet"
+                            message="Photos and videos from every folder of the device appear here by date."
+                            action={{ label: 'Back up this phone', onPress: () => navigation.navigate('Backup') }}
+                        />
+                    )}
+                </>
+            )}
+        </RemoteView>
+    );
 }
+
+const styles = StyleSheet.create({
+    actions: { flexDirection: 'row' },
+});

@@ -1,5 +1,102 @@
-export type SlideshowParams = undefined;
+import { Image } from 'expo-image';
+import { useKeepAwake } from 'expo-keep-awake';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IntervalMenu } from '@/components/photos/IntervalMenu';
+import { Banner } from '@/components/ui/Banner';
+import { FailureView } from '@/components/ui/FailureView';
+import { IconButton } from '@/components/ui/IconButton';
+import { Loading } from '@/components/ui/Loading';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { ViewerBar } from '@/components/viewer/ViewerBar';
+import { GUTTER } from '@/constants/layout';
+import { useKeys } from '@/hooks/useKeys';
+import { useSlideshow } from '@/hooks/useSlideshow';
+import { formatWallClock } from '@/lib/services/photos/calendar';
+import type { ScreenProps } from '@/navigation/routes';
 
-export default function SlideshowScreen(): null {
+export type SlideshowParams = { deviceId: string; from?: string };
+
+const FADE_MS = 600;
+
+function StayAwake(): null {
+    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
     return null;
 }
+
+export default function SlideshowScreen({ route, navigation }: ScreenProps<'Slideshow'>): ReactElement {
+    const { shown, shownCount, failure, hasNoPictures, isPaused, togglePause, restart } = useSlideshow(
+        route.params.deviceId,
+        route.params.from,
+    );
+    const { bottom } = useSafeAreaInsets();
+    // The controls leave with the first picture, unless the user has touched them.
+    const [wantsControls, setWantsControls] = useState<boolean>();
+    const hasControls = isPaused || failure !== null || (wantsControls ?? shownCount <= 1);
+    useKeys({ Escape: () => navigation.goBack() });
+
+    const standIn = hasNoPictures ? (
+        <Placeholder icon="photos" title="No pictures to show" message="A slideshow leaves videos out." />
+    ) : failure ? (
+        <FailureView failure={failure} onRetry={restart} />
+    ) : (
+        <Loading />
+    );
+    return (
+        <View style={styles.fill}>
+            <StatusBar hidden={!hasControls} style="light" />
+            {shown && !isPaused && <StayAwake />}
+            {shown ? (
+                <Pressable
+                    role="button"
+                    aria-label={`${shown.photo.name}, ${hasControls ? 'hide' : 'show'} controls`}
+                    onPress={() => setWantsControls(!hasControls)}
+                    style={styles.fill}
+                >
+                    <Animated.View
+                        key={shown.photo.path}
+                        entering={FadeIn.duration(FADE_MS)}
+                        exiting={FadeOut.duration(FADE_MS)}
+                        style={StyleSheet.absoluteFill}
+                    >
+                        <Image source={shown.uri} alt="" contentFit="contain" cachePolicy="none" style={styles.fill} />
+                    </Animated.View>
+                </Pressable>
+            ) : (
+                standIn
+            )}
+            {hasControls && (
+                <View
+                    style={styles.controls}
+                    onPointerDown={() => setWantsControls(true)}
+                    onTouchStart={() => setWantsControls(true)}
+                >
+                    <ViewerBar
+                        title={shown ? formatWallClock(shown.photo.takenAt, 'D MMM YYYY') : undefined}
+                        onClose={() => navigation.goBack()}
+                    >
+                        <IntervalMenu />
+                        <IconButton
+                            icon={isPaused ? 'play' : 'pause'}
+                            label={isPaused ? 'Play' : 'Pause'}
+                            kind="round"
+                            onPress={togglePause}
+                        />
+                    </ViewerBar>
+                </View>
+            )}
+            {shown && failure && (
+                <Banner icon="offline" message={failure.message} style={[styles.notice, { bottom: bottom + GUTTER }]} />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    controls: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+    notice: { position: 'absolute', left: GUTTER, right: GUTTER },
+});

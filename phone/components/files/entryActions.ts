@@ -47,24 +47,23 @@ async function askToDelete(entry: FileEntry): Promise<boolean> {
     }
 }
 
-interface ActionOptions {
-    isOffline: boolean;
-    /** A file that is on the phone can be handed on without the device. */
-    isOnPhone?: boolean;
-    /** Called once the entry's path no longer leads to it. */
-    onGone?: () => void;
+/** `onGone` is called once the entry's path no longer leads to it. */
+export function changeActions(entry: FileEntry, disabled: boolean, onGone?: () => void): MenuAction[] {
+    const ask = (question: typeof askToRename) => () => void question(entry).then((isDone) => isDone && onGone?.());
+    return [
+        { title: 'Rename', icon: 'rename', disabled, onPress: ask(askToRename) },
+        { title: 'Delete', icon: 'delete', disabled, isDestructive: true, onPress: ask(askToDelete) },
+    ];
 }
 
-export function entryActions(entry: FileEntry, { isOffline, isOnPhone, onGone }: ActionOptions): MenuAction[] {
-    const ask = (question: typeof askToRename) => () => void question(entry).then((isDone) => isDone && onGone?.());
-    const changes: MenuAction[] = [
-        { title: 'Rename', icon: 'rename', disabled: isOffline, onPress: ask(askToRename) },
-        { title: 'Delete', icon: 'delete', disabled: isOffline, isDestructive: true, onPress: ask(askToDelete) },
-    ];
-    if (entry.isFolder) return changes;
+export function copyActions(entry: FileEntry, disabled: boolean): MenuAction[] {
+    if (entry.isFolder) return [];
     return [
-        ...changes,
-        { title: 'Save offline', icon: 'download', disabled: isOffline, onPress: () => void saveOffline(entry) },
-        { title: 'Open in', icon: 'openIn', disabled: isOffline && !isOnPhone, onPress: () => void openIn(entry) },
+        { title: 'Save offline', icon: 'download', disabled, onPress: () => void saveOffline(entry) },
+        { title: 'Open in', icon: 'openIn', disabled, onPress: () => void openIn(entry) },
     ];
+}
+
+export function entryActions(entry: FileEntry, { isOffline }: { isOffline: boolean }): MenuAction[] {
+    return [...changeActions(entry, isOffline), ...copyActions(entry, isOffline)];
 }
