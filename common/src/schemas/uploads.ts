@@ -6,8 +6,11 @@ import { takenAtSchema } from '../rules/takenAt.ts';
 
 /** Additions to tus and to the check. Clients that know none of them still work. */
 export const UPLOAD_HEADERS = {
-    /** With `Prefer: respond-async`, a call whose verifying takes long answers 202 and is to be repeated. */
-    preferAsync: { Prefer: 'respond-async' },
+    /**
+     * `respond-async`: a call whose verifying takes long answers 202, and is to be repeated.
+     * `resume`: creating an upload finds a partly sent one with the same folder, length and hash.
+     */
+    preferAsync: { Prefer: 'respond-async, resume' },
     /** On the last PATCH: the file's path, percent-encoded. */
     storedAt: 'upload-stored-at',
 } as const;

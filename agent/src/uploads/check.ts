@@ -1,0 +1,58 @@
+import { relative } from 'node:path';
+import { joinPath, type UploadCheck, type UploadCheckResult } from '@nfa/common';
+import type { Located } from '../share/share.ts';
+import type { UploadParts } from './parts.ts';
+import { filesOfSize } from './sizeSearch.ts';
+import { forEachAtOnce } from './slowWork.ts';
+import type { Content } from './storedHashes.ts';
+
+/** More would make a spinning disk seek instead of read. */
+const FILES_AT_ONCE = 3;
+
+interface Question extends Content {
+    storedAt: string | null;
+    namesake: string | undefined;
+}
+
+export async function checkUploads(
+    parts: UploadParts,
+    { targetFolder, files }: UploadCheck,
+): Promise<UploadCheckResult> {
+    const { staging, listings, hashes } = parts;
+    const folder = await staging.nearestFolder(targetFolder);
+    const listing = folder.path === targetFolder ? await listings.current(folder.realPath) : undefined;
+    const questions = files.map((file): Question => ({
+        ...file,
+        storedAt: null,
+        namesake: listing?.namesake(file.name),
+    }));
+
+    await forEachAtOnce(FILES_AT_ONCE, questions, async (question) => {
+        const path = question.namesake && joinPath(targetFolder, question.namesake);
+        if (path && (await hashes.holds(path, question))) question.storedAt = path;
+    });
+    const open = questions.filter(({ storedAt }) => storedAt === null);
+    if (listing && open.length > 0) await lookUnderOtherNames(parts, folder, open);
+
+    return {
+        files: questions.map(({ storedAt, namesake }) => ({ storedAt, nameTaken: namesake !== undefined })),
+        freeBytes: await staging.room.freeBytes(folder.realPath, folder.stats.dev),
+    };
+}
+
+/** Only a file of the same size can hold the same bytes, so few are ever hashed. */
+async function lookUnderOtherNames(
+    { listings, hashes }: UploadParts,
+    folder: Located,
+    questions: Question[],
+): Promise<void> {
+    const byHash = Map.groupBy(questions, ({ sha256 }) => sha256);
+    const candidates = await filesOfSize(listings, folder.realPath, new Set(questions.map(({ size }) => size)));
+    await forEachAtOnce(FILES_AT_ONCE, candidates, async ({ realPath, facts }) => {
+        facts.sha256 ??= await hashes.sha256Of(realPath);
+        for (const question of byHash.get(facts.sha256 ?? '') ?? []) {
+            const path = joinPath(folder.path, relative(folder.realPath, realPath));
+            if (question.storedAt === null && (await hashes.holds(path, question))) question.storedAt ??= path;
+        }
+    });
+}

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { access, constants, mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { baseName, newNameSchema, parentPath, parseInput, ROOT_PATH } from '@nfa/common';
+import { undefinedIfMissing } from '../share/fileErrors.ts';
+import { assertNotHidden, OWN_FOLDER } from '../share/hiddenNames.ts';
+import type { Located, Share } from '../share/share.ts';
+import { Room } from './room.ts';
+import { StagedFile } from './stagedFile.ts';
+
+const HOUR_MS = 3_600_000;
+/** Long enough for a phone to come back to Wi-Fi after a trip. */
+export const RESUMABLE_FOR_MS = 7 * 24 * HOUR_MS;
+
+/** Also the staged file's extension. A `single` one lives only as long as its request. */
+export type StagedKind = 'single' | 'resumable';
+
+/** Where uploads wait until they are whole: a hidden folder on their target's own disk. */
+export class Staging {
+    readonly room = new Room();
+    readonly #share: Share;
+    readonly #inUse = new Map<string, StagedFile>();
+    readonly #sweptAt = new Map<string, number>();
+    /** Starts the names of this process's files, to tell them from what a crash left. */
+    readonly #run = randomUUID().slice(0, 8);
+
+    constructor(share: Share) {
+        this.#share = share;
+    }
+
+    /** The target folder, or the nearest one above it that exists. Refuses a target that could not be made. */
+    async nearestFolder(targetFolder: string): Promise<Located> {
+        assertNotHidden(targetFolder);
+        await this.#share.assertAvailable();
+        for (let path = targetFolder; path !== ROOT_PATH; path = parentPath(path)) {
+            const folder = await this.#share.locateFolder(path).catch(undefinedIfMissing);
+            if (folder) return folder;
+            parseInput(newNameSchema, baseName(path));
+        }
+        return this.#share.locateFolder(ROOT_PATH);
+    }
+
+    /** An empty file with room held for `size` bytes. */
+    async begin(targetFolder: string, size: number, kind: StagedKind): Promise<StagedFile> {
+        const { realPath, stats } = await this.nearestFolder(targetFolder);
+        await access(realPath, constants.W_OK);
+        return this.beginUnder(await this.#topOfDisk(realPath, stats.dev), size, kind);
+    }
+
+    async beginUnder(realFolder: string, size: number, kind: StagedKind): Promise<StagedFile> {
+        await mkdir(stagingFolderIn(realFolder), { recursive: true });
+        await this.sweep(realFolder);
+        const path = join(stagingFolderIn(realFolder), `${this.#run}-${randomUUID()}.${kind}`);
+        await writeFile(path, '', { flag: 'wx' });
+        const staged = new StagedFile(path, await stat(path));
+        this.#inUse.set(path, staged);
+        await this.room.claim(staged, size).catch(async (error: unknown) => {
+            await this.discard(path);
+            throw error;
+        });
+        return staged;
+    }
+
+    /** The staged file as the disk has it now, unless it was published or has expired. */
+    async find(path: string): Promise<StagedFile | undefined> {
+        const stats = await stat(path).catch(undefinedIfMissing);
+        if (!stats) return void (await this.#share.assertAvailable());
+        const staged = this.#inUse.get(path) ?? new StagedFile(path, stats);
+        this.#inUse.set(path, staged);
+        staged.size = stats.size;
+        return staged;
+    }
+
+    async discard(path: string): Promise<void> {
+        const staged = this.#inUse.get(path);
+        if (staged) this.room.release(staged);
+        this.#inUse.delete(path);
+        await rm(path, { force: true });
+    }
+
+    /** Removes abandoned files. No timer calls this, since that would wake the disk of an idle device. */
+    async sweep(realFolder: string): Promise<void> {
+        if (Date.now() - (this.#sweptAt.get(realFolder) ?? 0) < HOUR_MS) return;
+        this.#sweptAt.set(realFolder, Date.now());
+        const folder = stagingFolderIn(realFolder);
+        for (const name of (await readdir(folder).catch(undefinedIfMissing)) ?? []) {
+            const stats = await stat(join(folder, name)).catch(undefinedIfMissing);
+            const isLeftByCrash = name.endsWith('.single') && !name.startsWith(this.#run);
+            // The modified time may already be the capture date, so age goes by the status-change time.
+            const hasExpired = stats && Date.now() - stats.ctimeMs > RESUMABLE_FOR_MS;
+            if (stats?.isFile() && (isLeftByCrash || hasExpired)) await this.discard(join(folder, name));
+        }
+    }
+
+    async #topOfDisk(realFolder: string, disk: number): Promise<string> {
+        if (realFolder === this.#share.root) return realFolder;
+        const parent = dirname(realFolder);
+        const [stats, refusal] = await Promise.all([stat(parent), access(parent, constants.W_OK).catch(() => true)]);
+        return stats.dev === disk && !refusal ? this.#topOfDisk(parent, disk) : realFolder;
+    }
+}
+
+function stagingFolderIn(realFolder: string): string {
+    return join(realFolder, OWN_FOLDER, 'uploads-v1');
+}
+
+export function isStagedUnder(realFolder: string, staged: StagedFile): boolean {
+    return dirname(staged.path) === stagingFolderIn(realFolder);
+}

@@ -1,0 +1,76 @@
+import type { Stats } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { KIB } from '@nfa/common';
+import { createLog } from '@nfa/common/server/log';
+import { systemCodeOf } from '@nfa/common/server/systemErrors';
+import { undefinedIfMissing } from '../share/fileErrors.ts';
+import type { Share } from '../share/share.ts';
+import { stampOf } from '../share/stamp.ts';
+import { syncFolder } from '../share/syncFolder.ts';
+import type { FileHash, UploadRecords } from './records.ts';
+import { SharedWork } from './slowWork.ts';
+import { sha256OfFile } from './stagedFile.ts';
+
+const log = createLog('uploads');
+
+/** A smaller file is read faster than its hash is looked up. */
+const WORTH_RECORDING_BYTES = 16 * KIB;
+
+export interface Content {
+    size: number;
+    sha256: string;
+}
+
+/** Says what the share's files hold. A recorded hash counts only while the file's stamp is unchanged. */
+export class StoredHashes {
+    readonly #share: Share;
+    readonly #records: UploadRecords;
+    readonly #hashing = new SharedWork<FileHash | undefined>();
+
+    constructor(share: Share, records: UploadRecords) {
+        this.#share = share;
+        this.#records = records;
+    }
+
+    /** True only where the file holds these bytes now and would after a power cut: the phone's copy may then go. */
+    async holds(path: string, { size, sha256 }: Content): Promise<boolean> {
+        const file = await this.#share.locate(path).catch(undefinedIfUnreadable);
+        if (!file?.stats.isFile() || file.stats.size !== size) return false;
+        const hash = await this.#hash(file.realPath, file.stats).catch(undefinedIfUnreadable);
+        if (hash?.sha256 !== sha256) return false;
+        // It was copied in by another program, or published just before a crash.
+        if (!hash.isSynced) await Promise.all([file.realPath, dirname(file.realPath)].map(syncFolder));
+        return true;
+    }
+
+    /** Undefined where the file cannot be read, or is being written. */
+    sha256Of(realPath: string): Promise<string | undefined> {
+        return stat(realPath)
+            .then(async (stats) => (stats.isFile() ? (await this.#hash(realPath, stats))?.sha256 : undefined))
+            .catch(undefinedIfUnreadable);
+    }
+
+    async record(realPath: string, stats: Stats, hash: FileHash): Promise<void> {
+        if (stats.size < WORTH_RECORDING_BYTES) return;
+        await this.#records
+            .saveHash(realPath, stampOf(stats), hash)
+            .catch((error: unknown) => log.warn('A hash was not recorded, so its file will be read again', error));
+    }
+
+    #hash(realPath: string, stats: Stats): Promise<FileHash | undefined> {
+        const stamp = stampOf(stats);
+        return this.#hashing.join(stamp + realPath, async () => {
+            const known = stats.size >= WORTH_RECORDING_BYTES && (await this.#records.hash(realPath, stamp));
+            if (known) return known;
+            const hash = { sha256: await sha256OfFile(realPath), isSynced: false };
+            if (stampOf(await stat(realPath)) !== stamp) return undefined;
+            await this.record(realPath, stats, hash);
+            return hash;
+        });
+    }
+}
+
+function undefinedIfUnreadable(error: unknown): undefined {
+    return ['EACCES', 'EPERM', 'EIO'].includes(systemCodeOf(error) ?? '') ? undefined : undefinedIfMissing(error);
+}
