@@ -47,25 +47,17 @@ export class ResumableStore extends DataStore {
         const { records, staging } = this.#parts;
         const { id, size = 0 } = upload;
         const fields = parseUploadFields(upload.metadata);
-        const refused = await records.resumable(id);
-        const stagedPath = refused?.stagedPath ?? (await staging.begin(fields.targetFolder, size, 'resumable')).path;
-        const refusal = refused?.refusal ?? null;
-        await records.saveResumable({
-            sha256: null,
-            takenAt: null,
-            ...fields,
-            id,
-            size,
-            stagedPath,
-            refusal,
-            createdMs: Date.now(),
-        });
+        const earlier = await records.resumable(id);
+        const kept = earlier && (await staging.find(earlier.stagedPath));
+        const staged = kept ?? (await staging.begin(fields.targetFolder, size, 'resumable'));
+        if (kept && kept.size < size) await staging.room.claim(kept, size);
+        const progress = { stagedPath: staged.path, refusal: earlier?.refusal ?? null, createdMs: Date.now() };
+        await records.saveResumable({ id, size, sha256: null, takenAt: null, ...fields, ...progress });
         await this.#forgetExpired();
-        if (refused) {
-            upload.offset = size;
-            // A plain tus client sends no PATCH once it sees the full offset. One that does hears of a refusal then.
-            await unlessSlow(this.finish(id).catch(() => undefined));
-        }
+
+        upload.offset = staged.size;
+        // A plain tus client sends no PATCH once it sees the full offset. One that does hears of a refusal then.
+        if (kept?.size === size) await unlessSlow(this.finish(id).catch(() => undefined));
         return upload;
     }
 
