@@ -1,8 +1,19 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const APP_ID = process.env.NFA_APP_ID ?? 'org.example.nasfileaccess';
 const PHOTOS_PERMISSION = 'Your photos and videos are read only to send them to your own storage device.';
+
+/** Android's default of 6 MB holds neither the backup records of a large library nor the cached lists. */
+export const ANDROID_RECORDS_MB = 256;
+
+const withRoomForRecords: ConfigPlugin = (base) =>
+    withGradleProperties(base, (gradle) => {
+        const key = 'AsyncStorage_db_size_in_MB';
+        const others = gradle.modResults.filter((item) => item.type !== 'property' || item.key !== key);
+        return { ...gradle, modResults: [...others, { type: 'property', key, value: String(ANDROID_RECORDS_MB) }] };
+    });
 
 const config: ExpoConfig = {
     name: 'Nas File Access',
@@ -18,6 +29,16 @@ const config: ExpoConfig = {
     },
     android: {
         package: APP_ID,
+        // Asset ids belong to one phone, so its backup records must never be restored onto another. For a transfer
+        // by cable, expo-secure-store's rules leave them out; on iOS, async-storage keeps them out of backups itself.
+        allowBackup: false,
+        // Libraries and the project template ask for these, and the app uses none of them.
+        blockedPermissions: [
+            'SYSTEM_ALERT_WINDOW',
+            'VIBRATE',
+            'WRITE_EXTERNAL_STORAGE',
+            'DOWNLOAD_WITHOUT_NOTIFICATION',
+        ].map((name) => `android.permission.${name}`),
         adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#E0003C' },
     },
     web: { output: 'single', favicon: './assets/logo.png' },
@@ -32,6 +53,8 @@ const config: ExpoConfig = {
                 photosPermission: PHOTOS_PERMISSION,
                 savePhotosPermission: false,
                 granularPermissions: ['photo', 'video'],
+                // The Backup screen says when access is limited; iOS would also ask at every start.
+                preventAutomaticLimitedAccessAlert: true,
                 // Without this, Android hands over copies with their GPS position removed.
                 isAccessMediaLocationEnabled: true,
             },
@@ -45,4 +68,4 @@ const config: ExpoConfig = {
     ],
 };
 
-export default config;
+export default withRoomForRecords(config);

@@ -55,8 +55,13 @@ export interface PhotoLibrary {
     requestAccess(): Promise<LibraryAccess>;
     openSystemSettings(): Promise<void>;
     albums(): Promise<LibraryAlbum[]>;
-    /** Only where albums are folders that the user picks. Null when they cancel. */
-    addAlbum?: () => Promise<LibraryAlbum | null>;
+    /** Only where an album is a folder that the user picks. */
+    folders?: {
+        /** Makes it one of the albums. Null when the user cancels. */
+        add(): Promise<LibraryAlbum | null>;
+        /** Gives its assets for one upload, and leaves backup out of it. */
+        pick(): Promise<LibraryAsset[]>;
+    };
     /** Those of one album, or all. Reads no file and downloads nothing. */
     assets(albumId?: string): Promise<LibraryAsset[]>;
     pick(): Promise<LibraryAsset[]>;

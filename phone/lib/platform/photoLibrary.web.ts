@@ -70,7 +70,7 @@ export const photoLibrary: PhotoLibrary = {
     requestAccess: () => Promise.resolve('all'),
     openSystemSettings: () => Promise.resolve(),
     albums: () => Promise.resolve([...folders.keys()].map(albumOf)),
-    addAlbum,
+    folders: { add: addAlbum, pick: async () => (await askForFiles('folder')).filter(isPhotoOrVideo).map(adopt) },
 
     assets(albumId) {
         const chosen = [...folders].filter(([name]) => albumId === undefined || name === albumId);

@@ -4,10 +4,10 @@ import { connectionStore } from '../connection';
 import { accountKey } from '../storage/records';
 import { RecordTable } from '../storage/recordTable';
 import { ManualUploads } from '../uploads/manualUploads';
+import { countLeft } from '../uploads/queueSummary';
 import { createUploadQueue } from '../uploads/uploadQueue';
 import type { UploadTask } from '../uploads/uploadTask';
 import type { BackupConfig } from './backupConfig';
-import { countLeft } from './backupState';
 import { DeviceBackup, type BackupContext } from './deviceBackup';
 
 export interface DeviceSending {

@@ -1,7 +1,6 @@
 import { formatCount, formatNumber } from '@/lib/format';
 import type { LibraryAccess } from '@/lib/platform/photoLibrary';
-import { WAIT_MESSAGES } from '../transfers/waitReason';
-import type { QueueSummary } from '../uploads/taskList';
+import { countLeft, describeWait, type QueueSummary } from '../uploads/queueSummary';
 import type { BackupConfig } from './backupConfig';
 
 export interface BackupState {
@@ -28,26 +27,13 @@ export function canRead(access: LibraryAccess | null): boolean {
     return access === 'all' || access === 'limited';
 }
 
-export function countLeft({ counts }: QueueSummary): number {
-    return counts.queued + counts.uploading;
+export function countUnsent({ total, backedUp, missing }: BackupState): number {
+    return total - backedUp - missing;
 }
 
-/** `3 photos`, `2 photos and 1 video`. */
-export function describeLeft(queue: QueueSummary): string {
-    const { videosLeft } = queue;
-    const photosLeft = countLeft(queue) - videosLeft;
-    const parts = [
-        photosLeft > 0 && formatCount(photosLeft, 'photo'),
-        videosLeft > 0 && formatCount(videosLeft, 'video'),
-    ];
-    return parts.filter(Boolean).join(' and ');
-}
-
-/** `Waiting for Wi-Fi, 3 photos`, or null while nothing waits. */
-export function describeWait(queue: QueueSummary): string | null {
-    return queue.waitReason && countLeft(queue) > 0
-        ? `${WAIT_MESSAGES[queue.waitReason]}, ${describeLeft(queue)}`
-        : null;
+/** For a run that has ended. Null when it left nothing out. */
+export function describeLeftOut(state: BackupState): string | null {
+    return countUnsent(state) > 0 ? `${formatCount(countUnsent(state), 'item')} could not be sent` : null;
 }
 
 export function describeProgress({ backedUp, total }: BackupState): string {

@@ -13,7 +13,7 @@ import { checkLedger, type CheckOptions, type LedgerCheck } from './checkBackup'
 import { openLedger, recordDelivery, type Ledger } from './ledger';
 import { Rescans } from './rescans';
 import { resultOf } from './runResult';
-import { compareWithLedger, readSelection, type Comparison } from './scan';
+import { compareWithLedger, readSelection, UNREADABLE_ALBUM, type Comparison } from './scan';
 
 export interface BackupContext {
     accountId: string;
@@ -120,7 +120,7 @@ export class DeviceBackup {
             const [selection, ledger] = await Promise.all([readSelection(albumIds), this.#openLedger()]);
             // The choice changed meanwhile, and another scan follows.
             if (!this.config.enabled || this.config.albumIds !== albumIds) return;
-            const problem = selection.hasUnreadableAlbum ? 'An album that you chose is gone or cannot be read' : null;
+            const problem = selection.hasUnreadableAlbum ? UNREADABLE_ALBUM : null;
             this.#apply(compareWithLedger(selection, ledger), { access, total: selection.assets.size, problem });
         } catch (error) {
             this.store.setState({ problem: Failure.from(error).message });

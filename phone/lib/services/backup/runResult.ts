@@ -1,8 +1,8 @@
 import { formatCount } from '@/lib/format';
 import type { WaitReason } from '../transfers/waitReason';
-import type { QueueSummary } from '../uploads/taskList';
+import type { QueueSummary } from '../uploads/queueSummary';
 import type { BackupConfig } from './backupConfig';
-import { statusOf, type BackupState } from './backupState';
+import { describeLeftOut, statusOf, type BackupState } from './backupState';
 
 export interface RunResult {
     changes: Partial<BackupConfig>;
@@ -27,8 +27,7 @@ export function resultOf(state: BackupState, queue: QueueSummary, newlySent: num
     if (phase !== 'complete' && phase !== 'incomplete') return null;
 
     const now = new Date().toISOString();
-    const leftOut = state.total - state.backedUp - state.missing;
-    const trouble = leftOut > 0 ? `${formatCount(leftOut, 'item')} could not be sent` : state.problem;
+    const trouble = describeLeftOut(state) ?? state.problem;
     if (trouble) return troubled(trouble, 'Backup is incomplete', `${trouble}. ${line}.`, { lastRunAt: now });
     const scope = state.access === 'limited' ? ' Only the photos that you selected are included.' : '';
     return {

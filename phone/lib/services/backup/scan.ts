@@ -1,6 +1,8 @@
 import { photoLibrary, type LibraryAsset } from '@/lib/platform/photoLibrary';
 import type { Ledger } from './ledger';
 
+export const UNREADABLE_ALBUM = 'An album that you chose is gone or cannot be read';
+
 export interface Selection {
     assets: Map<string, LibraryAsset>;
     hasUnreadableAlbum: boolean;

@@ -1,5 +1,4 @@
-import { MESSAGES, splitExtension, takenAtSchema, toAllowedName, withClashSuffix } from '@nfa/common';
-import dayjs from 'dayjs';
+import { MESSAGES, splitExtension, takenAtOf, takenAtSchema, toAllowedName, withClashSuffix } from '@nfa/common';
 import { photoLibrary, type OpenAsset } from '@/lib/platform/photoLibrary';
 import { uploader } from '@/lib/platform/uploader';
 import { Failure } from '../api/failure';
@@ -30,8 +29,8 @@ function sizeOf(files: HashedFile[]): number {
     return files.reduce((sum, { size }) => sum + size, 0);
 }
 
-function takenAtOf({ createdAt }: UploadTask): { takenAt?: string } {
-    const takenAt = createdAt === 0 ? undefined : takenAtSchema.safeParse(dayjs(createdAt).format()).data;
+function dateFieldOf({ createdAt }: UploadTask): { takenAt?: string } {
+    const takenAt = createdAt === 0 ? undefined : takenAtSchema.safeParse(takenAtOf(new Date(createdAt))).data;
     return takenAt ? { takenAt } : {};
 }
 
@@ -128,7 +127,7 @@ export class AssetSender {
             const before = sizeOf(toSend.slice(0, index));
             const shipment = {
                 file,
-                fields: { targetFolder: task.targetFolder, name, sha256: file.sha256, ...takenAtOf(task) },
+                fields: { targetFolder: task.targetFolder, name, sha256: file.sha256, ...dateFieldOf(task) },
                 onSent: (bytes: number) => order.report({ progress: (before + bytes) / Math.max(sizeOf(toSend), 1) }),
             };
             const path = needsChunks(file)

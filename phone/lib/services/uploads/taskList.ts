@@ -1,13 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import type { WaitReason } from '../transfers/waitReason';
+import type { QueueSummary } from './queueSummary';
 import { isUnderWay, UPLOAD_STATES, type UploadState, type UploadTask } from './uploadTask';
-
-export interface QueueSummary {
-    counts: Record<UploadState, number>;
-    /** Among the queued and uploading. */
-    videosLeft: number;
-    waitReason: WaitReason | null;
-}
 
 function byState<Value>(valueOf: (state: UploadState) => Value): Record<UploadState, Value> {
     return Object.fromEntries(UPLOAD_STATES.map((state) => [state, valueOf(state)])) as Record<UploadState, Value>;
