@@ -1,24 +1,22 @@
 import { startBackup } from './backup/startBackup';
+import { startStreamCache } from './cache/streamCache';
 import { recheckNetwork, watchNetwork } from './connection';
+import { onceUnlessItFails } from './onceUnlessItFails';
 import { startPlayback } from './playback/startPlayback';
 import { startRemoteResources } from './remote/resources';
+import { startSaving } from './saved/saveOffline';
 import { restoreSession } from './session';
 import { restoreSettings } from './settings';
-
-let starting: Promise<void> | undefined;
 
 async function start(): Promise<void> {
     await Promise.all([restoreSession(), restoreSettings(), recheckNetwork()]);
     watchNetwork();
     startRemoteResources();
+    startStreamCache();
+    startSaving();
     startPlayback();
     startBackup();
 }
 
-/** The screens and the background task both wait for this. After a failure it may be called again. */
-export function startServices(): Promise<void> {
-    return (starting ??= start().catch((error: unknown) => {
-        starting = undefined;
-        throw error;
-    }));
-}
+/** The screens and the background task both wait for this. */
+export const startServices = onceUnlessItFails(start);

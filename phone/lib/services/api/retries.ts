@@ -18,15 +18,23 @@ export function waitToRetry(delayMs: number, signal?: AbortSignal): Promise<void
     });
 }
 
-/** Runs something that the user asked for, with the three retries and a toast at the first failure. */
-export async function withRetries<Result>(attempt: () => Promise<Result>, signal?: AbortSignal): Promise<Result> {
+function toastFirstFailure({ message }: Failure, failures: number): void {
+    if (failures === 1) showToast(`${message.replace(/\.$/, '')}. Trying again…`, 'error');
+}
+
+/** Runs something that the user asked for, with the three retries. */
+export async function withRetries<Result>(
+    attempt: () => Promise<Result>,
+    signal?: AbortSignal,
+    beforeRetry: (failure: Failure, failures: number) => void = toastFirstFailure,
+): Promise<Result> {
     for (let failures = 1; !signal?.aborted; failures++) {
         try {
             return await attempt();
         } catch (error) {
             const delayMs = retryDelayMs(failures);
             if (!(error instanceof Failure) || !error.isPassing || delayMs === null) throw error;
-            if (failures === 1) showToast(`${error.message.replace(/\.$/, '')}. Trying again…`, 'error');
+            beforeRetry(error, failures);
             await waitToRetry(delayMs, signal);
         }
     }

@@ -2,14 +2,15 @@ import { extensionOf, type FileEntry } from '@nfa/common';
 import { localFiles, type LocalPath } from '@/lib/platform/localFiles';
 import { randomId } from '@/lib/platform/randomId';
 import { textDigest } from '@/lib/platform/textDigest';
-import { Failure } from '../api/failure';
 import { connectionStore } from '../connection';
 import { fetchFile } from '../downloads/fetchFile';
-import { sourceOf, type Variant } from '../downloads/fileSources';
+import { RENDITIONS, sourceOf, type Variant } from '../downloads/fileSources';
 import { assertSpaceFor } from '../downloads/phoneSpace';
 import { savedPathOf } from '../saved/savedFiles';
 import { sessionStore } from '../session';
 import { settingsStore } from '../settings';
+import { Transfer } from '../transfers/transfer';
+import { networkWait } from '../transfers/waitReason';
 import { admitToCache, CACHE_FOLDER, holdCachedPath, trimCache } from './cachedFiles';
 
 const INCOMING_FOLDER = 'cache/incoming';
@@ -38,7 +39,8 @@ async function cachePathOf(
 ): Promise<LocalPath> {
     const accountId = sessionStore.getState().account?.id;
     const digest = await textDigest(JSON.stringify([accountId, deviceId, path, size, modifiedAt, variant]));
-    return `${CACHE_FOLDER}/${digest}.${variant === 'screen' ? 'jpg' : extensionOf(name).replace(/\W/g, '')}`;
+    const extension = variant === 'original' ? extensionOf(name).replace(/\W/g, '') : RENDITIONS[variant].extension;
+    return `${CACHE_FOLDER}/${digest}.${extension}`;
 }
 
 async function localPathOf(entry: FileEntry, variant: Variant): Promise<LocalPath | null> {
@@ -62,11 +64,11 @@ export function holdInCache(entry: FileEntry, variant: Variant = 'original'): ()
 async function fill(
     entry: FileEntry,
     path: LocalPath,
-    { variant, signal, wifiOnly, onProgress }: CacheFetch,
+    { variant = 'original', signal, wifiOnly = false, onProgress }: CacheFetch,
 ): Promise<void> {
     const stop = new AbortController();
     const stopIfUnwanted = (): void => {
-        if (signal?.aborted || (wifiOnly && connectionStore.getState().network !== 'wifi')) stop.abort();
+        if (signal?.aborted || (wifiOnly && networkWait(connectionStore.getState().network, true))) stop.abort();
     };
     const stopWatchingNetwork = connectionStore.subscribe(stopIfUnwanted);
     signal?.addEventListener('abort', stopIfUnwanted);
@@ -74,13 +76,14 @@ async function fill(
 
     const incoming: LocalPath = `${INCOMING_FOLDER}/${randomId()}`;
     try {
-        if (stop.signal.aborted) throw Failure.cancelled();
-        if (variant !== 'screen') await assertSpaceFor(entry.size);
-        await fetchFile(sourceOf(entry, variant), {
-            to: incoming,
+        if (variant === 'original') await assertSpaceFor(entry.size);
+        const transfer = new Transfer({
+            deviceId: entry.deviceId,
             signal: stop.signal,
-            onProgress: (receivedBytes) => onProgress?.(receivedBytes),
+            isWifiOnly: () => wifiOnly,
+            onAccepted: () => undefined,
         });
+        await fetchFile(transfer, { from: sourceOf(entry, variant), to: incoming, onProgress });
         await admitToCache(incoming, path);
     } catch (error) {
         await localFiles.remove(incoming).catch(() => undefined);

@@ -1,19 +1,35 @@
-import { download, type Download } from '@/lib/platform/downloader';
+import { download } from '@/lib/platform/downloader';
+import type { LocalPath } from '@/lib/platform/localFiles';
 import { authHeaders, send, urlOf, type Endpoint } from '../api/client';
-import { Failure } from '../api/failure';
+import type { Transfer } from '../transfers/transfer';
 import { assertSpaceFor } from './phoneSpace';
 
-export type Fetch = Omit<Download, 'url' | 'headers'> & { headers?: Record<string, string> };
+interface Fetch {
+    from: Endpoint;
+    to: LocalPath;
+    headers?: Record<string, string>;
+    onProgress?: (receivedBytes: number) => void;
+}
 
 /** One attempt to bring a body onto the phone's disk. */
-export async function fetchFile(source: Endpoint, { headers, ...fetch }: Fetch): Promise<void> {
-    try {
-        await download({ ...fetch, url: urlOf(source), headers: { ...authHeaders(), ...headers } });
-    } catch {
-        if (fetch.signal.aborted) throw Failure.cancelled();
-        // A native download reports no status, so a request for one byte finds the cause, a 401 included.
-        await send({ ...source, headers: { ...headers, Range: 'bytes=0-0' }, signal: fetch.signal });
-        await assertSpaceFor(0);
-        throw new Failure('internal', 'The download was interrupted');
-    }
+export function fetchFile(transfer: Transfer, { from, to, headers, onProgress }: Fetch): Promise<void> {
+    return transfer.carry(async ({ signal, noteProgress }) => {
+        try {
+            await download({
+                url: urlOf(from),
+                headers: { ...authHeaders(), ...headers },
+                to,
+                signal,
+                onProgress(receivedBytes) {
+                    noteProgress();
+                    onProgress?.(receivedBytes);
+                },
+            });
+        } catch (error) {
+            // A native download reports no status, so a request for one byte finds the cause, a 401 included.
+            await send({ ...from, headers: { ...headers, Range: 'bytes=0-0' }, signal });
+            await assertSpaceFor(0);
+            throw error;
+        }
+    });
 }

@@ -1,14 +1,19 @@
 import type { FileEntry } from '@nfa/common';
 import type { Endpoint } from '../api/client';
 
-/** The file itself, or the device's screen-size picture of it. */
-export type Variant = 'original' | 'screen';
+/** What the device makes of a file: a photo at the size of a screen, and an office file as HTML. */
+export const RENDITIONS = {
+    screen: { route: '/thumbnail', params: { size: 'screen' }, extension: 'jpg' },
+    preview: { route: '/preview', params: {}, extension: 'html' },
+} as const;
+
+export type Variant = 'original' | keyof typeof RENDITIONS;
 
 export function sourceOf(
     { deviceId, path }: Pick<FileEntry, 'deviceId' | 'path'>,
     variant: Variant = 'original',
 ): Endpoint {
-    return variant === 'original'
-        ? { deviceId, route: '/files/content', params: { path } }
-        : { deviceId, route: '/thumbnail', params: { path, size: variant } };
+    if (variant === 'original') return { deviceId, route: '/files/content', params: { path } };
+    const { route, params } = RENDITIONS[variant];
+    return { deviceId, route, params: { path, ...params } };
 }

@@ -4,10 +4,7 @@ import { Failure } from '../api/failure';
 
 const SPARE_BYTES = 50 * MIB;
 
-export function notEnoughSpace(): Failure {
-    return new Failure('phone_full', 'Not enough space on phone');
-}
-
 export async function assertSpaceFor(bytes: number): Promise<void> {
-    if ((await localFiles.freeBytes()) <= bytes + SPARE_BYTES) throw notEnoughSpace();
+    if ((await localFiles.freeBytes()) <= bytes + SPARE_BYTES)
+        throw new Failure('phone_full', 'Not enough space on phone');
 }

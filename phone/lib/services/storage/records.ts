@@ -1,4 +1,5 @@
 import { keyValue } from '@/lib/platform/keyValue';
+import { onceUnlessItFails } from '../onceUnlessItFails';
 
 const FORMAT_KEY = 'formatVersion';
 const FORMAT_VERSION = 1;
@@ -11,14 +12,7 @@ async function checkFormat(): Promise<void> {
     }
 }
 
-let formatCheck: Promise<void> | undefined;
-
-function whenFormatIsKnown(): Promise<void> {
-    return (formatCheck ??= checkFormat().catch((error: unknown) => {
-        formatCheck = undefined;
-        throw error;
-    }));
-}
+const whenFormatIsKnown = onceUnlessItFails(checkFormat);
 
 /** Everything that the app remembers, as JSON rows. Rows of a newer format are neither read nor written. */
 export const records = {

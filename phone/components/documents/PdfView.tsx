@@ -1,0 +1,29 @@
+import type { DocumentProblem } from '@nfa/common';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Pdf from 'react-native-pdf';
+import { useTheme } from '@/hooks/useTheme';
+
+export interface PdfViewProps {
+    uri: string;
+    onProblem: (problem: DocumentProblem) => void;
+}
+
+export function PdfView({ uri, onProblem }: PdfViewProps): ReactElement {
+    const { colors } = useTheme();
+    return (
+        <Pdf
+            source={{ uri }}
+            trustAllCerts={false}
+            // Both platforms tell a locked file only by this word in the message.
+            onError={(error) =>
+                onProblem(/^password/i.test((error as Error).message) ? 'password_protected' : 'damaged')
+            }
+            style={[styles.pages, { backgroundColor: colors.sheet }]}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    pages: { flex: 1 },
+});

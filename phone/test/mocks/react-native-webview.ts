@@ -1,0 +1,2 @@
+/** A host component, whose props and events tests can reach. */
+export const WebView = 'WebView';
