@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { parentPort, workerData } from 'node:worker_threads';
 import { LIMITS, MIB, type DocumentProblem } from '@nfa/common';
 import { OfficeParser, type OfficeContentNode, type OfficeIssue, type SupportedFileType } from 'officeparser';
+import { applyNumberFormats } from './numberFormats.ts';
 
 export interface OfficeJob {
     realPath: string;
@@ -38,6 +39,7 @@ async function convert({ realPath, format }: OfficeJob): Promise<OfficeResult> {
             decompressionLimits: { maxUncompressedBytes: 100 * MIB, maxXmlElements: 500_000 },
             onWarning,
         });
+        if (format === 'xlsx') await applyNumberFormats(document.content, bytes);
         document.content = document.content.flatMap(withSheetHeading);
         const { value: body } = await document.to('html', {
             includeCharts: false,
