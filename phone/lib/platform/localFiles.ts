@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import ReactNativeBlobUtil from 'react-native-blob-util';
+import { plainPathOf } from './plainPath';
 
 /** Relative, since iOS moves the app's folder at each update. The system may empty `cache/`, but never `kept/`. */
 export type LocalPath = `${'kept' | 'cache'}/${string}`;
@@ -39,11 +40,6 @@ export function writableFileAt(path: LocalPath): File {
     return file;
 }
 
-/** react-native-blob-util takes plain paths. */
-function plainPathOf(file: File): string {
-    return decodeURIComponent(file.uri.replace('file://', ''));
-}
-
 /** Turns a throw of the library's synchronous calls into a rejection. */
 function promised<Result>(call: () => Result): Promise<Result> {
     return Promise.resolve().then(call);
@@ -77,7 +73,7 @@ export const localFiles: LocalFiles = {
         const whole = writableFileAt(to);
         whole.create({ overwrite: true });
         for (const piece of pieces.map((path) => new File(uriAt(path)))) {
-            await ReactNativeBlobUtil.fs.appendFile(plainPathOf(whole), plainPathOf(piece), 'uri');
+            await ReactNativeBlobUtil.fs.appendFile(plainPathOf(whole.uri), plainPathOf(piece.uri), 'uri');
             piece.delete();
         }
     },

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import http from 'node:http';
 import { tmpdir } from 'node:os';
@@ -6,17 +6,24 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-// expo-file-system over real files. The folder outlives jest.resetModules(), as a phone's disk outlives the app.
-const disk = (globalThis.phoneDisk ??= { root: fs.mkdtempSync(path.join(tmpdir(), 'nfa-phone-')), freeBytes: 64e9 });
-for (const area of ['document', 'cache']) fs.mkdirSync(path.join(disk.root, area), { recursive: true });
+// expo-file-system over real files, in a folder that is made at its first use.
+const ROOMY = 64e9;
+const root = path.join(tmpdir(), `nfa-phone-${randomUUID()}`);
+let freeBytes = ROOMY;
 
 export function setFreeBytes(bytes) {
-    disk.freeBytes = bytes;
+    freeBytes = bytes;
 }
 
-export function eraseDisk() {
-    fs.rmSync(disk.root, { recursive: true, force: true });
-    disk.freeBytes = 64e9;
+export function resetMock() {
+    fs.rmSync(root, { recursive: true, force: true, maxRetries: 3 });
+    freeBytes = ROOMY;
+}
+
+function area(name) {
+    const folder = new Directory(pathToFileURL(root).href, name);
+    folder.create({ intermediates: true, idempotent: true });
+    return folder;
 }
 
 function plainPathOf(first, ...names) {
@@ -125,10 +132,14 @@ export class File extends Item {
 }
 
 export const Paths = {
-    document: new Directory(pathToFileURL(disk.root).href, 'document'),
-    cache: new Directory(pathToFileURL(disk.root).href, 'cache'),
+    get document() {
+        return area('document');
+    },
+    get cache() {
+        return area('cache');
+    },
     get availableDiskSpace() {
-        return disk.freeBytes;
+        return freeBytes;
     },
     join: (...parts) => new Item(...parts).uri,
     info(...parts) {
