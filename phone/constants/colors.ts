@@ -7,6 +7,7 @@ export interface Palette {
     accent: string;
     onAccent: string;
     divider: string;
+    outline: string;
     success: string;
     warning: string;
     danger: string;
@@ -33,6 +34,7 @@ export const STANDARD_PALETTES = split({
     accent: ['#D60039', '#FF5C7A'],
     onAccent: ['#FFFFFF', '#000000'],
     divider: ['#C6C6C8', '#3A3A3C'],
+    outline: ['#8A8A8E', '#747478'],
     success: ['#1B7A35', '#4CD964'],
     warning: ['#A35200', '#FFB340'],
     danger: ['#C4160C', '#FF6961'],
@@ -48,6 +50,7 @@ export const MATERIAL_PALETTES = split({
     accent: ['#904A41', '#FFB4A9'],
     onAccent: ['#FFFFFF', '#561E18'],
     divider: ['#D8C2BE', '#534341'],
+    outline: ['#857371', '#A08C8A'],
     success: ['#2E6B34', '#9BD59A'],
     warning: ['#8A5100', '#FFB86E'],
     danger: ['#BA1A1A', '#FFB4AB'],

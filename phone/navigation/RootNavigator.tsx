@@ -1,10 +1,10 @@
 import {
-    DefaultTheme,
     NavigationContainer,
     useNavigationContainerRef,
     type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { VIEWER_PAGE } from '@/constants/colors';
 import { useAccount } from '@/hooks/useAccount';
 import { useTheme, type Theme } from '@/hooks/useTheme';
@@ -18,6 +18,7 @@ import SettingsScreen from '@/screens/SettingsScreen';
 import SignInScreen from '@/screens/SignInScreen';
 import SlideshowScreen from '@/screens/SlideshowScreen';
 import VideoPlayerScreen from '@/screens/VideoPlayerScreen';
+import { BROWSER_HISTORY } from './browserHistory';
 import { DeviceTabs } from './DeviceTabs';
 import { pageLayout, viewerLayout } from './layouts';
 import type { Routes } from './routes';
@@ -26,11 +27,19 @@ import { useLauncherLinks } from './useLauncherLinks';
 
 const DOCUMENT_TITLE = { formatter: () => 'Nas File Access' };
 
+const fontFamily = Platform.OS === 'android' ? 'sans-serif' : 'System';
+const FONTS: NavigationTheme['fonts'] = {
+    regular: { fontFamily, fontWeight: '400' },
+    medium: { fontFamily, fontWeight: '500' },
+    bold: { fontFamily, fontWeight: '600' },
+    heavy: { fontFamily, fontWeight: '700' },
+};
+
 function navigationThemeOf({ colors, isDark }: Theme): NavigationTheme {
     const { accent, page, text, divider, danger } = colors;
     return {
         dark: isDark,
-        fonts: { ...DefaultTheme.fonts, medium: DefaultTheme.fonts.bold },
+        fonts: FONTS,
         colors: { primary: accent, background: page, card: page, text, border: divider, notification: danger },
     };
 }
@@ -40,10 +49,19 @@ export function RootNavigator(): ReactElement {
     const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
     const account = useAccount();
     const container = useNavigationContainerRef<Routes>();
-    useLauncherLinks(container, account !== null);
+    const [readyFor, setReadyFor] = useState<string>();
+    useLauncherLinks(container, account !== null && account.id === readyFor);
 
+    // Each account gets a container of its own, so that Back never leads to the screens of the one before.
     return (
-        <NavigationContainer ref={container} theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
+        <NavigationContainer
+            key={account?.id}
+            ref={container}
+            theme={navigationTheme}
+            linking={BROWSER_HISTORY}
+            documentTitle={DOCUMENT_TITLE}
+            onReady={() => setReadyFor(account?.id)}
+        >
             <Stack.Navigator screenOptions={stackOptions}>
                 {account ? (
                     <>
@@ -87,12 +105,7 @@ export function RootNavigator(): ReactElement {
                         <Stack.Screen name="Register" component={RegisterScreen} />
                     </>
                 )}
-                <Stack.Screen
-                    name="Legal"
-                    navigationKey={account?.id ?? 'signedOut'}
-                    component={LegalScreen}
-                    layout={pageLayout}
-                />
+                <Stack.Screen name="Legal" component={LegalScreen} layout={pageLayout} />
             </Stack.Navigator>
         </NavigationContainer>
     );

@@ -11,6 +11,7 @@ export function stackOptions({ navigation }: { navigation: { goBack: () => void 
         headerBackButtonDisplayMode: 'minimal',
         ...(Platform.OS === 'web' && {
             headerTitleAlign: 'center',
+            headerTitleStyle: { fontWeight: '600' },
             // The web's stock back button is smaller than a thumb.
             headerLeft: ({ canGoBack }) =>
                 canGoBack && (

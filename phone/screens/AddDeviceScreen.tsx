@@ -30,7 +30,8 @@ export default function AddDeviceScreen({ route, navigation }: ScreenProps<'AddD
             <View style={styles.introduction}>
                 <DevicePicture size={88} isOnline />
                 <AppText tone="muted" centered>
-                    Your storage device shows its id and admin password when Nas File Access first starts on it.
+                    Enter the id and admin password that Nas File Access printed when it first started on your storage
+                    device.
                 </AppText>
             </View>
             <FormField

@@ -40,5 +40,5 @@ export function PageFrame({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    card: { marginHorizontal: '8%', marginVertical: 48, borderRadius: 28, overflow: 'hidden' },
+    card: { marginHorizontal: '8%', marginVertical: 48, paddingTop: 12, borderRadius: 28, overflow: 'hidden' },
 });

@@ -16,7 +16,7 @@ export interface Action {
 
 type ButtonProps = Omit<TouchableProps, 'children'> & {
     label: string;
-    kind?: 'filled' | 'tonal' | 'plain';
+    kind?: 'filled' | 'tonal' | 'plain' | 'quiet';
     icon?: IconName;
     isBusy?: boolean;
     isDestructive?: boolean;
@@ -34,15 +34,15 @@ export function Button({
 }: ButtonProps): ReactElement {
     const { colors } = useTheme();
     const emphasis: Tone = isDestructive ? 'danger' : 'accent';
-    const tone = ({ filled: 'onAccent', tonal: 'text', plain: emphasis } as const)[kind];
-    const backgroundColor = { filled: colors[emphasis], tonal: colors.tile, plain: undefined }[kind];
+    const tone = ({ filled: 'onAccent', tonal: 'text', plain: emphasis, quiet: 'text' } as const)[kind];
+    const backgroundColor = { filled: colors[emphasis], tonal: colors.tile, plain: undefined, quiet: undefined }[kind];
     return (
         <Touchable
             aria-label={label}
             aria-busy={isBusy}
             {...touchable}
             disabled={disabled || isBusy}
-            style={[styles.button, kind === 'plain' && styles.plain, { backgroundColor }, style]}
+            style={[styles.button, !backgroundColor && styles.plain, { backgroundColor }, style]}
         >
             {isBusy ? (
                 <ActivityIndicator aria-hidden color={colors[tone]} />

@@ -1,18 +1,25 @@
-import { useState, type ReactElement } from 'react';
+import { splitExtension } from '@nfa/common';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useAccount } from '@/hooks/useAccount';
 import { useTheme } from '@/hooks/useTheme';
 import { Failure } from '@/lib/services/api/failure';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { dialogStore, type OpenDialog } from './dialogRequests';
 import { Overlay } from './Overlay';
-import { TextField } from './TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
 function Dialog({ request, close }: OpenDialog): ReactElement {
     const { colors } = useTheme();
     const field = 'submit' in request ? request : undefined;
     const [text, setText] = useState(field?.initialValue ?? '');
+    // Typing over a file's name spares its extension.
+    const [selection, setSelection] = useState<TextFieldProps['selection']>({
+        start: 0,
+        end: text.length - splitExtension(text).extension.length,
+    });
     const [error, setError] = useState<string>();
     const [submission, setSubmission] = useState<AbortController>();
 
@@ -45,7 +52,8 @@ function Dialog({ request, close }: OpenDialog): ReactElement {
                         <TextField
                             testID="dialog-field"
                             autoFocus
-                            selectTextOnFocus
+                            selection={selection}
+                            onSelectionChange={() => setSelection(undefined)}
                             label={field.label}
                             value={text}
                             error={error}
@@ -55,7 +63,7 @@ function Dialog({ request, close }: OpenDialog): ReactElement {
                     )}
                 </ScrollView>
                 <View style={styles.buttons}>
-                    <Button kind="plain" label="Cancel" onPress={cancel} />
+                    <Button kind="quiet" label="Cancel" onPress={cancel} />
                     <Button
                         kind="plain"
                         label={request.confirmLabel}
@@ -71,6 +79,9 @@ function Dialog({ request, close }: OpenDialog): ReactElement {
 
 export function DialogHost(): ReactElement | null {
     const dialog = useStore(dialogStore, ([first]) => first);
+    const account = useAccount();
+    // A question does not outlive the sign-in that it was put to.
+    useEffect(() => () => dialogStore.getState().forEach(({ close }) => close(false)), [account]);
     return dialog ? <Dialog key={dialog.id} {...dialog} /> : null;
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { HAIRLINE } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
 export function Divider(): ReactElement {
     const { colors } = useTheme();
-    return <View style={{ height: StyleSheet.hairlineWidth, backgroundColor: colors.divider }} />;
+    return <View style={{ height: HAIRLINE, backgroundColor: colors.divider }} />;
 }

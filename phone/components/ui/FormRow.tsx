@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-import { GUTTER } from '@/constants/layout';
+import { GUTTER, HAIRLINE } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
         gap: 8,
         paddingVertical: 10,
         paddingRight: GUTTER,
-        borderTopWidth: StyleSheet.hairlineWidth,
+        borderTopWidth: HAIRLINE,
     },
     texts: { flex: 1 },
     line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER } from '@/constants/layout';
+import { GUTTER, HAIRLINE } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
         gap: 8,
         paddingVertical: 8,
         paddingRight: GUTTER,
-        borderBottomWidth: StyleSheet.hairlineWidth,
+        borderBottomWidth: HAIRLINE,
     },
     texts: { flex: 1 },
 });

@@ -22,7 +22,7 @@ export function TextField({
     const { colors } = useTheme();
     const [isFocused, setFocused] = useState(false);
     const [isRevealed, setRevealed] = useState(false);
-    const restingBorder = error ? colors.danger : colors.divider;
+    const restingBorder = error ? colors.danger : colors.outline;
     return (
         <View style={styles.field}>
             <AppText variant="detail" weight="medium" aria-hidden>

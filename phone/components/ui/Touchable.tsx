@@ -19,7 +19,11 @@ export function Touchable({ style, ...pressable }: TouchableProps): ReactElement
             role="button"
             {...(Platform.OS === 'web' && SPACE_BAR)}
             {...pressable}
-            style={({ pressed }) => [style, pressed && styles.pressed, pressable.disabled && styles.disabled]}
+            style={({ pressed }) => [
+                style,
+                pressed && styles.pressed,
+                pressable.disabled && !pressable['aria-busy'] && styles.disabled,
+            ]}
         />
     );
 }

@@ -2,6 +2,7 @@ import type { Device, LinkDevice } from '@nfa/common';
 import { send, type Endpoint } from './api/client';
 import { Failure } from './api/failure';
 import { askGateway } from './askGateway';
+import { backupEngine } from './backup/startBackup';
 
 export const DEVICES: Endpoint = { route: '/devices' };
 
@@ -19,6 +20,7 @@ export async function unlinkDevice(deviceId: string): Promise<void> {
         // The gateway's answer for a device that is already unlinked.
         if (Failure.from(error).code !== 'device_unreachable') throw error;
     });
+    await (await backupEngine())?.stopSendingTo(deviceId);
 }
 
 /** False also when the server cannot say. */
