@@ -32,7 +32,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
             <FormPage isNarrow>
                 <View style={styles.form}>
                     <View style={styles.welcome}>
-                        <Image source={logo} alt="" aria-hidden style={styles.logo} />
+                        <Image source={logo} aria-hidden style={styles.logo} />
                         <AppText role="heading" variant="title">
                             <AppText variant="title" tone="accent">
                                 Welcome to

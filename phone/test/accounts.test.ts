@@ -1,4 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { call, signIn } from '../../e2e/support/stack.ts';
 import { storedRows } from './mocks/@react-native-async-storage/async-storage';
 import { keychain } from './mocks/expo-secure-store';
@@ -106,6 +108,31 @@ test('with no connection a toast says so, the form stays filled, and signing in 
 
     await switchNetwork('cellular');
     expect(await screen.findByText('Home NAS')).toBeVisible();
+});
+
+test('a server that is down shows a toast, keeps the form, and is tried again', async () => {
+    await launchApp();
+    await stack.gateway.stop();
+    try {
+        await signInWith();
+        expect(await screen.findByText('Server unreachable. Trying again…')).toBeOnTheScreen();
+        expect(screen.getByLabelText('Password')).toHaveDisplayValue(stack.account.password);
+    } finally {
+        await stack.gateway.start();
+    }
+    expect(await screen.findByText('Home NAS', {}, { timeout: 60_000 })).toBeVisible();
+});
+
+test.each([200, 404])('an address where another site answers %i is named as such', async (status) => {
+    const site = createServer((_request, response) => response.writeHead(status).end('<h1>Hello</h1>'));
+    await once(site.listen(0, '127.0.0.1'), 'listening');
+    try {
+        await launchApp();
+        await signInWith({ Server: `http://127.0.0.1:${site.address().port}` });
+        expect(await screen.findByText(/is not a Nas File Access server$/)).toBeVisible();
+    } finally {
+        site.close();
+    }
 });
 
 test('a 401 returns to Sign in, erases the token and keeps the account’s records', async () => {

@@ -58,7 +58,7 @@ test('a wrong id or admin password is explained, and an id links however it is s
     await waitFor(() => expect(screen.getByRole('alert')).toHaveTextContent(/admin password/));
 
     await addDevice(stack.deviceId.toLowerCase().replaceAll('-', ' '));
-    expect(await screen.findByRole('button', { name: /^Home NAS, Online, .+ • Firmware \d/ })).toBeVisible();
+    expect(await screen.findByRole('button', { name: /^Home NAS, .+ • Firmware \d.*, Online/ })).toBeVisible();
 });
 
 test('unlinking asks first', async () => {
@@ -95,7 +95,7 @@ test('a cold start with no connection lists the known devices, claims none is on
     await launchApp();
 
     expect(await screen.findByText('Offline, showing cached list')).toBeVisible();
-    await press(/^Home NAS, Last seen/);
+    await press(/^Home NAS, .*, Last seen/);
     await goToTab('Saved');
     expect(screen.getByTestId('tab-Saved')).toBeSelected();
 });

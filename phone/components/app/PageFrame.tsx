@@ -15,13 +15,9 @@ function BackgroundPicture({ path }: { path: LocalPath }): ReactElement | null {
     }, [path]);
     if (!uri) return null;
     return (
-        <Image
-            testID="background-picture"
-            source={{ uri }}
-            alt=""
-            cachePolicy="memory"
-            style={StyleSheet.absoluteFill}
-        />
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+            <Image testID="background-picture" source={{ uri }} cachePolicy="memory" style={styles.fill} />
+        </View>
     );
 }
 

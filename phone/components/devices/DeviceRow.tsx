@@ -50,7 +50,7 @@ export function DeviceRow({ device, isStale }: DeviceRowProps): ReactElement {
     return (
         <View style={styles.row}>
             <ContextMenu
-                label={`${device.name}, ${state}, ${details}`}
+                label={`${device.name}, ${details}, ${state}`}
                 testID={`device-${device.id}`}
                 actions={actions}
                 onPress={() => navigation.navigate('Device', { deviceId: device.id })}

@@ -34,6 +34,8 @@ function tellApp(event: string, value: unknown) {
 configure({ asyncUtilTimeout: 30_000 });
 jest.mocked(AppState.addEventListener).mockImplementation(listenToSystem);
 jest.mocked(Linking.addEventListener).mockImplementation(listenToSystem);
+// Real servers answer when they will, so React must not expect every update inside `act`.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 afterEach(quitApp);
 
 /** Afterwards, `require('@/lib/…')` gives the running app's own copy of a module. */
