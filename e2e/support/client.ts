@@ -50,3 +50,9 @@ export function linkDevice(url: string, account: Account, id: string, adminPassw
 export function listDevices(url: string, account: Account): Promise<Device[]> {
     return bodyOf(call(`${url}/devices`, { token: account.sessionToken }));
 }
+
+/** Such as `404 not_found`. */
+export async function refusalOf(answer: Response | Promise<Response>): Promise<string> {
+    const response = await answer;
+    return `${response.status} ${((await response.json()) as { code?: string }).code}`;
+}

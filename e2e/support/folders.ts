@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, realpath, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, realpath, rm, truncate, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
@@ -20,4 +20,10 @@ export async function writeTree(root: string, files: FileTree): Promise<void> {
         await mkdir(isFolder ? join(root, path) : dirname(join(root, path)), { recursive: true });
         if (!isFolder) await writeFile(join(root, path), contents);
     }
+}
+
+/** A file of zeros that takes no room on the disk. */
+export async function writeSparseFile(path: string, size: number): Promise<void> {
+    await writeFile(path, '');
+    await truncate(path, size);
 }

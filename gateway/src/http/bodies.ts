@@ -1,14 +1,26 @@
-import { json, type RequestHandler } from 'express';
+import { json, type Request, type RequestHandler } from 'express';
 import { GATEWAY_LIMITS } from '../limits.ts';
 
 export const jsonBody: RequestHandler = json({ limit: GATEWAY_LIMITS.jsonBodyBytes });
 
+export function hasBody({ headers }: Request): boolean {
+    return headers['transfer-encoding'] !== undefined || Number(headers['content-length']) > 0;
+}
+
 /** Many clients read no answer until they have sent everything, so the rest of a refused body is read, for a while. */
 export const drainRefusedBody: RequestHandler = (request, response, next) => {
+    if (!hasBody(request)) return next();
+    const { socket } = request;
+    // On `Connection: close` Node would hang up at once, and the reset would wipe out the unread answer.
+    const mustClose = !response.shouldKeepAlive;
+    if (mustClose) response.removeHeader('Connection');
+    response.shouldKeepAlive = true;
+
     response.once('finish', () => {
-        request.resume();
-        if (request.complete) return;
-        setTimeout(() => request.complete || request.destroy(), GATEWAY_LIMITS.refusedBodyMs).unref();
+        const afterBody = (): void => void (mustClose && socket.destroySoon());
+        if (request.resume().complete) return afterBody();
+        request.once('end', afterBody);
+        setTimeout(() => request.complete || socket.destroy(), GATEWAY_LIMITS.refusedBodyMs).unref();
     });
     next();
 };

@@ -1,6 +1,7 @@
 import http, { type IncomingMessage, type RequestOptions } from 'node:http';
 import type { Duplex } from 'node:stream';
 import type { Request, Response } from 'express';
+import { hasBody } from '../http/bodies.ts';
 import { headersForClient } from './headers.ts';
 
 export interface Exchange {
@@ -8,10 +9,6 @@ export interface Exchange {
     response: Response;
     toAgent: Pick<RequestOptions, 'method' | 'path' | 'headers'>;
     deviceBase: string;
-}
-
-export function hasBody({ headers }: Request): boolean {
-    return headers['transfer-encoding'] !== undefined || Number(headers['content-length']) > 0;
 }
 
 /** A 401 would sign the user out, which is not for a device to decide. */

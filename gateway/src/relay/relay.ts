@@ -1,9 +1,11 @@
+import { once } from 'node:events';
 import { RELAY_HEADERS } from '@nfa/common/server/relayHeaders';
 import type { Request, Response } from 'express';
 import type { Access } from '../devices/access.ts';
+import { hasBody } from '../http/bodies.ts';
 import type { Services } from '../services.ts';
 import { deviceUnreachable } from '../tunnel/refusals.ts';
-import { hasBody, runExchange } from './exchange.ts';
+import { runExchange } from './exchange.ts';
 import { headersForAgent } from './headers.ts';
 
 export interface Destination {
@@ -34,7 +36,9 @@ export class Relay {
     }
 
     async pass(request: Request, response: Response, { access, url, relayHeaders }: Destination): Promise<void> {
-        if (response.destroyed) return;
+        // An answer that stands behind another on its connection is never told when the client hangs up.
+        if (!response.socket) await once(response, 'socket');
+        if (response.destroyed || !this.#holds(access)) return void response.destroy();
         this.#underWay.set(response, access);
         response.once('close', () => this.#underWay.delete(response));
         // Only the client's silence counts. The device may take its time, and a dead one misses its heartbeats.
@@ -61,11 +65,14 @@ export class Relay {
         throw deviceUnreachable();
     }
 
-    #cutRevoked(): void {
+    #holds({ session, link }: Access): boolean {
         const { sessions, links } = this.#services;
-        for (const [response, { session, link }] of this.#underWay) {
-            const holds = sessions.use(session.tokenHash) && links.find(link.accountId, link.deviceId) === link;
-            if (!holds) response.destroy();
+        return sessions.use(session.tokenHash) === session && links.find(link.accountId, link.deviceId) === link;
+    }
+
+    #cutRevoked(): void {
+        for (const [response, access] of this.#underWay) {
+            if (!this.#holds(access)) response.destroy();
         }
     }
 }
