@@ -139,7 +139,7 @@ test('day counts, order, from and skip all describe one list', async () => {
         time: fc.tuple(day, fc.constantFrom('00:00:00', '12:00:00', '23:59:59')).map((parts) => parts.join(' ')),
         offset: fc.constantFrom(undefined, '-11:00', '+13:00'),
     });
-    const files = (await fc.sample(shot, 40)).map((tags, index) => [
+    const files = (await fc.sample(shot, { numRuns: 40 })).map((tags, index) => [
         `${index % 3}/${Math.floor(index / 3)}.jpg`,
         photo(tags),
     ]);

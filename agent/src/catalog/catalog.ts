@@ -56,11 +56,13 @@ export class Catalog {
         await this.#index.tryTo(async ({ indexer }) => indexer.names.scanEntry(await this.#indexedPath(path)));
     }
 
-    /** The indexed files at any depth in a folder that have one of these sizes. A scan may not have met all yet. */
+    /** The files at any depth in a folder that now have one of these sizes. Links are not followed. */
     async filesOfSize(folder: Located, sizes: number[]): Promise<SizedFile[]> {
         const path = this.#share.pathOf(folder.realPath);
-        const files = (await this.#index.tryTo(({ store }) => filesOfSize(store, path, sizes))) ?? [];
-        return files.map((file) => ({ ...file, path: rebase(file.path, path, folder.path) }));
+        const files = await this.#index.tryTo(async ({ store, indexer }) =>
+            filesOfSize(store, path, sizes, await indexer.bringUpToDate(path)),
+        );
+        return (files ?? []).map((file) => ({ ...file, path: rebase(file.path, path, folder.path) }));
     }
 
     close(): Promise<void> {

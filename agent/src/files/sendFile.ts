@@ -1,16 +1,14 @@
-import { constants, type Stats } from 'node:fs';
+import type { Stats } from 'node:fs';
 import { open, type FileHandle } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { ApiError, baseName, KIB } from '@nfa/common';
 import type { Request, Response } from 'express';
+import { READ_FLAGS } from '../share/readFlags.ts';
 import type { Located } from '../share/share.ts';
 import { clientHolds, listsTag } from './entityTags.ts';
 import { mimeTypeOf } from './mimeTypes.ts';
 
 const CHUNK_BYTES = 512 * KIB;
-
-// Whatever took the file's place since it was located, a link is not followed and a pipe is not waited for.
-const READ_FLAGS = constants.O_RDONLY | constants.O_NOFOLLOW | constants.O_NONBLOCK;
 
 interface ByteRange {
     start: number;

@@ -29,6 +29,12 @@ export interface MetadataRequest {
     kind: MediaKind;
 }
 
+export interface OpenFile {
+    realPath: string;
+    size: number;
+    bytesAt: (position: number, length: number) => Buffer;
+}
+
 export function isMediaKind(kind: FileKind): kind is MediaKind {
     return kind === 'photo' || kind === 'video' || kind === 'audio';
 }

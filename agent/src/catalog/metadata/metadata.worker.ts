@@ -1,6 +1,8 @@
-import { accessSync, constants, realpathSync, statSync } from 'node:fs';
+import { closeSync, fstatSync, openSync, readSync, realpathSync } from 'node:fs';
+import { parentPort } from 'node:worker_threads';
 import { isMissing } from '../../share/fileErrors.ts';
-import type { Metadata, MetadataRequest } from './metadata.ts';
+import { READ_FLAGS } from '../../share/readFlags.ts';
+import type { Metadata, MetadataRequest, OpenFile } from './metadata.ts';
 
 // Loaded at first use, since the one for videos alone takes tens of megabytes.
 const READERS = {
@@ -9,14 +11,26 @@ const READERS = {
     audio: () => import('./readSong.ts'),
 };
 
+async function withFile(realPath: string, read: (file: OpenFile) => Promise<Metadata>): Promise<Metadata> {
+    const descriptor = openSync(realPath, READ_FLAGS);
+    const bytesAt = (position: number, length: number): Buffer => {
+        const buffer = Buffer.allocUnsafe(length);
+        return buffer.subarray(0, readSync(descriptor, buffer, 0, length, position));
+    };
+    try {
+        // A link or a pipe may have come into the path since the scan.
+        const stats = fstatSync(descriptor);
+        if (!stats.isFile() || realpathSync.native(realPath) !== realPath) return { failure: 'missing' };
+        return stats.size > 0 ? await read({ realPath, size: stats.size, bytesAt }) : {};
+    } finally {
+        closeSync(descriptor);
+    }
+}
+
 async function answer({ realPath, kind }: MetadataRequest): Promise<Metadata> {
     const { read } = await READERS[kind]();
     try {
-        // A link or a pipe may have taken the file's place since the scan.
-        const stats = statSync(realPath);
-        if (!stats.isFile() || realpathSync.native(realPath) !== realPath) return { failure: 'missing' };
-        accessSync(realPath, constants.R_OK);
-        return stats.size > 0 ? await read(realPath, stats.size) : {};
+        return await withFile(realPath, read);
     } catch (error) {
         if (isMissing(error)) return { failure: 'missing' };
         const { name, syscall } = error as NodeJS.ErrnoException;
@@ -27,7 +41,6 @@ async function answer({ realPath, kind }: MetadataRequest): Promise<Metadata> {
 }
 
 let previous: Promise<unknown> = Promise.resolve();
-process.on('message', (request: MetadataRequest) => {
-    previous = previous.then(async () => process.send?.(await answer(request)));
+parentPort?.on('message', (request: MetadataRequest) => {
+    previous = previous.then(async () => parentPort?.postMessage(await answer(request)));
 });
-process.on('disconnect', () => process.exit());

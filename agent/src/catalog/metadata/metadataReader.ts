@@ -1,10 +1,11 @@
 import { join } from 'node:path';
 import { baseName, parentPath } from '@nfa/common';
+import { workerUrl } from '@nfa/common/server/workers';
 import PQueue from 'p-queue';
 import type { Share } from '../../share/share.ts';
 import type { IndexStore } from '../store/indexStore.ts';
 import { filesDueForReading, mediaFilesAt, saveReadings, type MediaFile } from '../store/readings.ts';
-import { ReaderProcess } from './readerProcess.ts';
+import { ReaderThread } from './readerThread.ts';
 
 const FILES_PER_WRITE = 100;
 
@@ -12,8 +13,8 @@ const FILES_PER_WRITE = 100;
 export class MetadataReader {
     readonly #share: Share;
     readonly #store: IndexStore;
-    readonly #process = new ReaderProcess();
-    // Enough to keep the process busy, and few enough for an upload not to wait behind them.
+    readonly #thread = new ReaderThread(workerUrl('metadata', import.meta.url));
+    // Enough to keep the thread busy, and few enough for an upload not to wait behind them.
     readonly #turns = new PQueue({ concurrency: 8 });
 
     constructor(share: Share, store: IndexStore) {
@@ -33,13 +34,13 @@ export class MetadataReader {
     }
 
     close(): void {
-        this.#process.close();
+        this.#thread.close();
     }
 
     async #read(files: MediaFile[], priority: number): Promise<void> {
         const tasks = files.map((file) => async () => {
             const realPath = join(this.#share.root, file.folder, file.name);
-            return { file, metadata: await this.#process.read({ realPath, kind: file.kind }) };
+            return { file, metadata: await this.#thread.read({ realPath, kind: file.kind }) };
         });
         const readings = await this.#turns.addAll(tasks, { priority });
         if (readings.some(({ metadata }) => metadata.failure)) await this.#share.assertAvailable();

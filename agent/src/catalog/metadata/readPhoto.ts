@@ -1,9 +1,12 @@
-import { extensionOf, MIB } from '@nfa/common';
+import { KIB, MIB } from '@nfa/common';
 import ExifReader, { type ExpandedTags, type IncludeTagsOptions } from 'exifreader';
-import { displayedSize, validTime, type Metadata } from './metadata.ts';
+import { displayedSize, validTime, type Metadata, type OpenFile } from './metadata.ts';
 
+const USUAL_HEADER = 128 * KIB;
 const LARGEST_WHOLE_READ = 24 * MIB;
-const READ_WHOLE_BY_EXIFREADER = ['png', 'webp'];
+
+/** Formats that may keep their tags behind the picture. */
+const TAGS_ANYWHERE = ['png', 'webp', 'tiff'];
 
 const WANTED_TAGS: IncludeTagsOptions = {
     exif: [
@@ -33,14 +36,14 @@ function appleContentId(makerNote: unknown): string | undefined {
     return undefined;
 }
 
-async function loadTags(realPath: string, size: number, includeTags: IncludeTagsOptions): Promise<ExpandedTags> {
+async function loadTags({ realPath, size, bytesAt }: OpenFile, includeTags: IncludeTagsOptions): Promise<ExpandedTags> {
     const options = { expanded: true, includeOffsets: true, includeTags } as const;
-    const isHuge = size > LARGEST_WHOLE_READ;
-    const loadStart = (): Promise<ExpandedTags> =>
-        ExifReader.load(realPath, { ...options, length: isHuge ? MIB : size });
-    if (isHuge && READ_WHOLE_BY_EXIFREADER.includes(extensionOf(realPath))) return loadStart();
-    // 'auto' reads just as far as the metadata goes, and refuses TIFF, where that can be anywhere.
-    return ExifReader.load(realPath, { ...options, length: 'auto' }).catch(loadStart);
+    const inFirst = (length: number): ExpandedTags => ExifReader.load(bytesAt(0, Math.min(size, length)), options);
+    const tags = inFirst(USUAL_HEADER);
+    if (size <= USUAL_HEADER || tags.metadataRange?.complete) return tags;
+    if (!TAGS_ANYWHERE.includes(tags.file?.FileType?.value ?? ''))
+        return ExifReader.load(realPath, { ...options, length: 'auto' });
+    return size <= LARGEST_WHOLE_READ ? inFirst(size) : tags;
 }
 
 function withOffset(time?: { description: string }, offset?: { description: string }): string | undefined {
@@ -48,13 +51,13 @@ function withOffset(time?: { description: string }, offset?: { description: stri
 }
 
 /** XMP is slow to parse, so it is asked last. Its CreateDate is left out: editors write their own day there. */
-async function timeInXmp(realPath: string, size: number): Promise<string | undefined> {
-    const { xmp } = await loadTags(realPath, size, { file: true, xmp: ['DateTimeOriginal', 'DateCreated'] });
+async function timeInXmp(photo: OpenFile): Promise<string | undefined> {
+    const { xmp } = await loadTags(photo, { file: true, xmp: ['DateTimeOriginal', 'DateCreated'] });
     return withOffset(xmp?.DateTimeOriginal) ?? withOffset(xmp?.DateCreated);
 }
 
-export async function read(realPath: string, size: number): Promise<Metadata> {
-    const { exif, file, png, riff, gif, metadataRange } = await loadTags(realPath, size, WANTED_TAGS);
+export async function read(photo: OpenFile): Promise<Metadata> {
+    const { exif, file, png, riff, gif, metadataRange } = await loadTags(photo, WANTED_TAGS);
     const header = png ?? gif ?? file;
     // HEIF and AVIF are turned by their own box, whatever their EXIF says.
     const isOnItsSide = file?.Rotation ? file.Rotation.value % 180 !== 0 : Number(exif?.Orientation?.value) >= 5;
@@ -63,7 +66,7 @@ export async function read(realPath: string, size: number): Promise<Metadata> {
         cameraTime:
             withOffset(exif?.DateTimeOriginal, exif?.OffsetTimeOriginal) ??
             withOffset(exif?.DateTimeDigitized, exif?.OffsetTimeDigitized) ??
-            (hasXmp ? await timeInXmp(realPath, size) : undefined),
+            (hasXmp ? await timeInXmp(photo) : undefined),
         contentId: appleContentId((exif?.MakerNote as { value: unknown } | undefined)?.value),
         ...displayedSize(
             (header?.['Image Width'] ?? riff?.ImageWidth ?? exif?.ImageWidth)?.value,

@@ -1,6 +1,6 @@
 import { LIMITS, MIB } from '@nfa/common';
 import { parseFile } from 'music-metadata';
-import { positiveInteger, type Metadata } from './metadata.ts';
+import { positiveInteger, type Metadata, type OpenFile } from './metadata.ts';
 
 /** Where no header gives a song's length, finding it means reading all of the file. */
 const LARGEST_WHOLE_READ = 32 * MIB;
@@ -15,7 +15,7 @@ function tidy(tag: string | undefined): string | undefined {
     );
 }
 
-export async function read(realPath: string, size: number): Promise<Metadata> {
+export async function read({ realPath, size }: OpenFile): Promise<Metadata> {
     const { common, format } = await parseFile(realPath, { skipCovers: true, duration: size <= LARGEST_WHOLE_READ });
     return {
         title: tidy(common.title),

@@ -1,7 +1,6 @@
-import { open } from 'node:fs/promises';
 import { takenAtOf } from '@nfa/common';
 import mediaInfoFactory from 'mediainfo.js';
-import { displayedSize, validTime, type Metadata } from './metadata.ts';
+import { displayedSize, validTime, type Metadata, type OpenFile } from './metadata.ts';
 
 const mediaInfo = await mediaInfoFactory();
 
@@ -21,12 +20,8 @@ function atOffset(utcTime: string | undefined, offset: unknown): string | undefi
     return takenAtOf(new Date(utcTime), Number(`${sign}${hours}`) * 60 + Number(`${sign}${minutes}`));
 }
 
-export async function read(realPath: string, size: number): Promise<Metadata> {
-    await using file = await open(realPath);
-    const { media } = await mediaInfo.analyzeData(size, async (length, position) => {
-        const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(length), 0, length, position);
-        return buffer.subarray(0, bytesRead);
-    });
+export async function read({ size, bytesAt }: OpenFile): Promise<Metadata> {
+    const { media } = await mediaInfo.analyzeData(size, (length, position) => bytesAt(position, length));
     const general = media?.track.find((track) => track['@type'] === 'General');
     const picture = media?.track.find((track) => track['@type'] === 'Video');
     const tags = general?.extra ?? {};

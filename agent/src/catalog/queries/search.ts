@@ -5,10 +5,11 @@ import type { IndexStore } from '../store/indexStore.ts';
 import { FOLDER_IS_WITHIN, FOUND_COLUMNS, WITH_FOLDER, WITH_SHOT, type FoundRow } from './columns.ts';
 import { sliceFoldersFirst } from './paging.ts';
 
-export type SizedFile = Pick<FileEntry, 'path' | 'size'>;
+export type SizedFile = Pick<FileEntry, 'path' | 'size'> & { changedMs: number };
 
 /** Past this many matches, walking all names in order fills a page sooner than sorting the matches does. */
 const FEW_MATCHES = 3000;
+const MOST_LOOKUPS = 50_000;
 
 /** The ids of the matches as JSON, where the text is long enough to have trigrams and few names hold it. */
 async function fewMatches(store: IndexStore, text: string): Promise<string | undefined> {
@@ -40,11 +41,13 @@ export async function search(store: IndexStore, path: string, query: FilesQuery)
     return { ...(await sliceFoldersFirst<FoundRow>(store, matches, query)), total };
 }
 
-export function filesOfSize(store: IndexStore, path: string, sizes: number[]): Promise<SizedFile[]> {
+export function filesOfSize(store: IndexStore, path: string, sizes: number[], folders: number): Promise<SizedFile[]> {
+    // The plus sign makes SQLite read all sizes in a folder, in place of looking each wanted one up.
+    const size = folders * sizes.length > MOST_LOOKUPS ? '+size' : 'size';
     return store.select(
-        `SELECT rtrim(f.path, '/') || '/' || name AS path, size
+        `SELECT rtrim(f.path, '/') || '/' || name AS path, size, changedMs
         FROM folders f CROSS JOIN entries e INDEXED BY entriesBySize ON e.folderId = f.id
-        WHERE ${FOLDER_IS_WITHIN} AND isFile = 1 AND size IN (SELECT value FROM json_each($sizes)) AND NOT isLink`,
+        WHERE ${FOLDER_IS_WITHIN} AND isFile = 1 AND ${size} IN (SELECT value FROM json_each($sizes)) AND NOT isLink`,
         { path, sizes: JSON.stringify(sizes) },
     );
 }

@@ -36,6 +36,7 @@ export class Indexer {
     readonly #following = this.#chore(() => this.#followChanges());
     readonly #reading = this.#chore(() => this.#readMetadata());
 
+    #meeting: Promise<void> | undefined;
     #isIndexing = true;
     #isOnNetworkDisk = false;
     #restUntil = 0;
@@ -85,6 +86,23 @@ export class Indexer {
         return this.#isFollowed(folder);
     }
 
+    /** Does now whatever is still to do for the names at any depth in a folder. Gives the number of folders. */
+    async bringUpToDate(top: string): Promise<number> {
+        await this.#meetShare();
+        if (!this.#watched.get(top)) await this.names.scanEntry(top);
+        const paths = [top];
+        for (const path of paths) {
+            await this.names.scanUnderWay(path);
+            const folder = this.#watched.get(path);
+            if (folder) await this.names.catchUp(folder);
+            if (this.#toScan.delete(path) || !folder?.isScanned) await this.names.scanFolder(path);
+            else if (!this.#isFollowed(folder)) await this.names.scanFolder(path, 'new names');
+            this.#watched.get(path)?.subfolders.forEach((subfolder) => paths.push(subfolder));
+        }
+        this.#reading.wake();
+        return paths.length;
+    }
+
     async close(): Promise<void> {
         this.#stop.abort();
         this.metadata.close();
@@ -107,18 +125,22 @@ export class Indexer {
         for (const path of this.#toScan) {
             this.#stop.signal.throwIfAborted();
             this.#toScan.delete(path);
-            if (!this.#watched.get(ROOT_PATH)) await this.#meetShare();
+            await this.#meetShare();
             await this.names.scanFolder(path).catch((error: unknown) => this.#fail(error));
         }
         this.#restUntil = performance.now() + REST_PER_SCAN * (performance.now() - startedAt);
         this.#reading.wake();
     }
 
+    /** What comes before the first scan, and again after the disk has been away. */
     async #meetShare(): Promise<void> {
-        await this.#share.assertAvailable();
-        this.#isIndexing = true;
-        this.#isOnNetworkDisk = await isOnNetworkDisk(this.#share.root);
-        await loadGivenDates(this.#share, this.#store).catch((error: unknown) => this.#fail(error));
+        if (!this.#meeting) await this.#share.assertAvailable();
+        this.#meeting ??= (async () => {
+            this.#isIndexing = true;
+            this.#isOnNetworkDisk = await isOnNetworkDisk(this.#share.root);
+            await loadGivenDates(this.#share, this.#store);
+        })().catch((error: unknown) => this.#fail(error));
+        await this.#meeting;
     }
 
     async #followChanges(): Promise<void> {
@@ -133,7 +155,7 @@ export class Indexer {
     async #readMetadata(): Promise<void> {
         if (this.#isIndexing) await this.#scanning.rested();
         if (await this.metadata.readSome()) this.#reading.wake();
-        else if (!this.#scanning.isBusy) this.#isIndexing = false;
+        else if (!this.#scanning.isBusy && !this.names.isScanning) this.#isIndexing = false;
     }
 
     #chore(step: () => Promise<void>): Chore {
@@ -146,6 +168,7 @@ export class Indexer {
         if (this.#stop.signal.aborted) return;
         if (!(error instanceof ApiError && error.code === 'share_unavailable')) return this.#onFailure(error);
         // The index stays as it is, and each visit looks whether the disk is back.
+        this.#meeting = undefined;
         this.#toScan.clear();
         this.#changed.clear();
         this.#watched.forgetAll();

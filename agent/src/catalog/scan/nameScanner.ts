@@ -9,7 +9,9 @@ import type { IndexStore } from '../store/indexStore.ts';
 import { folderIdOf, indexedNames, renameFolder, saveEntries, saveFolderTime } from '../store/names.ts';
 import type { WatchedFolder, WatchedFolders } from './watchedFolders.ts';
 
-const NAMES_PER_WRITE = 500;
+const NAMES_PER_WRITE = 1000;
+
+type Scope = 'everything' | 'new names';
 
 interface Parts {
     share: Share;
@@ -30,27 +32,28 @@ export class NameScanner {
     readonly #parts: Parts;
     // Looking at the disk and writing down what was seen is one turn, so that an older look never lands last.
     readonly #turns = new PQueue({ concurrency: 1 });
+    readonly #scans = new Map<string, Promise<unknown>>();
 
     constructor(parts: Parts) {
         this.#parts = parts;
     }
 
-    async scanFolder(path: string): Promise<void> {
-        const { share, store, watched } = this.#parts;
-        const located = await this.#locate(path);
-        if (!located) return watched.forget(path);
-        await share.assertAvailable();
+    get isScanning(): boolean {
+        return this.#scans.size > 0;
+    }
 
-        const folder = watched.begin(located);
-        const gone = new Set(await indexedNames(store, path));
-        const names = await readFolder(share, located.realPath).then(
-            (items) => items.map(({ name }) => name),
-            (error: unknown) => (systemCodeOf(error) === 'EACCES' ? [] : (undefinedIfMissing(error) ?? [])),
-        );
-        for (const name of names) gone.delete(name);
-        await this.#update(path, [...gone], true);
-        await this.#update(path, names);
-        folder.isScanned = true;
+    /** `'new names'` takes it on trust that the entries already indexed have not changed. */
+    scanFolder(path: string, scope: Scope = 'everything'): Promise<void> {
+        const scan = Promise.resolve(this.scanUnderWay(path)).then(() => this.#scan(path, scope));
+        const ended: Promise<unknown> = scan
+            .catch(() => undefined)
+            .then(() => this.#scans.get(path) === ended && this.#scans.delete(path));
+        this.#scans.set(path, ended);
+        return scan;
+    }
+
+    scanUnderWay(path: string): Promise<unknown> | undefined {
+        return this.#scans.get(path);
     }
 
     /** Takes in the changes that events have pointed at. */
@@ -71,6 +74,25 @@ export class NameScanner {
     async renameEntry(path: string, name: string): Promise<void> {
         await this.#turns.add(() => renameFolder(this.#parts.store, path, name));
         await this.#update(parentPath(path), [baseName(path)], foldText(name) === foldText(baseName(path)));
+    }
+
+    async #scan(path: string, scope: Scope): Promise<void> {
+        const { share, store, watched } = this.#parts;
+        const located = await this.#locate(path);
+        if (!located) return watched.forget(path);
+        if (scope === 'new names' && watched.get(path)?.stamp === stampOf(located.stats)) return;
+        await share.assertAvailable();
+
+        const folder = watched.begin(located);
+        const gone = new Set(await indexedNames(store, path));
+        const names = await readFolder(share, located.realPath).then(
+            (items) => items.map(({ name }) => name),
+            (error: unknown) => (systemCodeOf(error) === 'EACCES' ? [] : (undefinedIfMissing(error) ?? [])),
+        );
+        const added = names.filter((name) => !gone.delete(name));
+        await this.#update(path, [...gone], true);
+        await this.#update(path, scope === 'everything' ? names : added);
+        folder.isScanned = true;
     }
 
     async #takeChanges(folder: WatchedFolder): Promise<void> {
@@ -114,9 +136,11 @@ export class NameScanner {
         const inodes = new Map(subfolders.map(({ name, inode }) => [name, inode]));
         for (const name of names) {
             const child = joinPath(path, name);
-            if (watched.get(child)?.inode === inodes.get(name)) continue;
-            watched.forget(child);
-            if (inodes.has(name) && sharePathSchema.safeParse(child).success) requestScan(child);
+            const isKnown = inodes.has(name) && watched.get(child)?.inode === inodes.get(name);
+            if (!isKnown) watched.forget(child);
+            if (!inodes.has(name) || !sharePathSchema.safeParse(child).success) continue;
+            watched.get(path)?.subfolders.add(child);
+            if (!isKnown) requestScan(child);
         }
     }
 }

@@ -16,6 +16,7 @@ const ONE_WATCH_SEES_ALL = process.platform === 'darwin';
 export interface WatchedFolder {
     readonly path: string;
     readonly inode: number;
+    /** Paths, also of those that the scan has yet to enter. */
     readonly subfolders: Set<string>;
     /** The names that events have pointed at since the index last agreed with the disk. */
     readonly changedNames: Set<string>;
@@ -69,7 +70,6 @@ export class WatchedFolders {
             isScanned: false,
         };
         this.#folders.set(path, folder);
-        if (path !== ROOT_PATH) this.get(parentPath(path))?.subfolders.add(path);
         if (path === ROOT_PATH || !ONE_WATCH_SEES_ALL) this.#watch(folder, realPath);
         earlier?.watcher?.close();
         return folder;
@@ -78,11 +78,10 @@ export class WatchedFolders {
     /** Also forgets everything below. */
     forget(path: string): void {
         const folder = this.get(path);
-        if (!folder) return;
         this.#folders.delete(path);
         this.get(parentPath(path))?.subfolders.delete(path);
-        folder.watcher?.close();
-        for (const subfolder of folder.subfolders) this.forget(subfolder);
+        folder?.watcher?.close();
+        for (const subfolder of folder?.subfolders ?? []) this.forget(subfolder);
     }
 
     forgetAll(): void {
