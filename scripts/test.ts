@@ -6,7 +6,7 @@ import { run } from './setUp/tools.mjs';
 const CHECKS: Record<string, () => void | Promise<void>> = {
     lint: () => run('eslint', ['--max-warnings', '0', '.']),
     format: () => run('prettier', ['--check', '.']),
-    types: () => ['.', 'phone'].forEach((project) => run('tsc', ['--project', project])),
+    types: () => ['.', 'phone', 'phone/serviceWorker'].forEach((project) => run('tsc', ['--project', project])),
     async bundles() {
         for (const platform of ['web', 'ios', 'android'] as const) await bundleApp(platform);
     },

@@ -1,6 +1,6 @@
 import type { DocumentProblem } from '@nfa/common';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -12,15 +12,17 @@ export interface PdfViewProps {
 export function PdfView({ uri, onProblem }: PdfViewProps): ReactElement {
     const { colors } = useTheme();
     return (
-        <Pdf
-            source={{ uri }}
-            trustAllCerts={false}
-            // Both platforms tell a locked file only by this word in the message.
-            onError={(error) =>
-                onProblem(/^password/i.test((error as Error).message) ? 'password_protected' : 'damaged')
-            }
-            style={[styles.pages, { backgroundColor: colors.sheet }]}
-        />
+        <View testID="pdf" style={styles.pages}>
+            <Pdf
+                source={{ uri }}
+                trustAllCerts={false}
+                // Both platforms tell a locked file only by this word in the message.
+                onError={(error) =>
+                    onProblem(/^password/i.test((error as Error).message) ? 'password_protected' : 'damaged')
+                }
+                style={[styles.pages, { backgroundColor: colors.sheet }]}
+            />
+        </View>
     );
 }
 

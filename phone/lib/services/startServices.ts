@@ -1,3 +1,4 @@
+import { prepareOfflineStart } from '@/lib/platform/offlineStart';
 import { startBackup } from './backup/startBackup';
 import { startStreamCache } from './cache/streamCache';
 import { recheckNetwork, watchNetwork } from './connection';
@@ -16,6 +17,7 @@ async function start(): Promise<void> {
     startSaving();
     startPlayback();
     startBackup();
+    prepareOfflineStart();
 }
 
 /** The screens and the background task both wait for this. */
