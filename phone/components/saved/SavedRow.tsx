@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Thumbnail } from '@/components/files/Thumbnail';
@@ -24,6 +24,8 @@ function detailsOf({ state, size, progress, savedAt, error }: OfflineFile): stri
 export function SavedRow({ file }: { file: OfflineFile }): ReactElement {
     const { colors } = useTheme();
     const open = useOpenEntry();
+    // In a browser, the end of a drag also counts as a click on the row.
+    const swipedId = useRef<string>(null);
     const entry = entryOfSaved(file);
     const details = detailsOf(file);
     const remove = (): void => void removeSaved(file.id);
@@ -32,6 +34,7 @@ export function SavedRow({ file }: { file: OfflineFile }): ReactElement {
         { title: 'Delete from phone', icon: 'delete', isDestructive: true, onPress: remove },
     ];
     const press = (): void => {
+        if (swipedId.current === file.id) return;
         if (file.state === 'done') open(entry);
         if (file.state === 'failed') void saveOffline(entry);
     };
@@ -49,7 +52,13 @@ export function SavedRow({ file }: { file: OfflineFile }): ReactElement {
 
     return (
         // The list reuses rows, and the key keeps one file's open swipe from passing to another.
-        <Swipeable key={file.id} renderRightActions={deleteButton} overshootRight={false}>
+        <Swipeable
+            key={file.id}
+            renderRightActions={deleteButton}
+            overshootRight={false}
+            onSwipeableOpenStartDrag={() => (swipedId.current = file.id)}
+            onSwipeableClose={() => (swipedId.current = null)}
+        >
             <View style={{ backgroundColor: colors.page }}>
                 <ContextMenu label={`${entry.name}, ${details}`} actions={actions} onPress={press}>
                     <ListRow
