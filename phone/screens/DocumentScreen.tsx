@@ -1,6 +1,5 @@
 import { DOCUMENT_PROBLEMS, type FileEntry } from '@nfa/common';
 import { useLayoutEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { OfficeView } from '@/components/documents/OfficeView';
 import { PdfView } from '@/components/documents/PdfView';
 import { TextView } from '@/components/documents/TextView';
@@ -12,7 +11,6 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useDocument } from '@/hooks/useDocument';
 import { formatSize } from '@/lib/format';
 import { openIn } from '@/lib/services/openIn';
-import { saveOffline } from '@/lib/services/saved/saveOffline';
 import type { ScreenProps } from '@/navigation/routes';
 
 export type DocumentParams = { entry: FileEntry };
@@ -24,12 +22,7 @@ export default function DocumentScreen({ route, navigation }: ScreenProps<'Docum
     useLayoutEffect(() => {
         navigation.setOptions({
             title: entry.name,
-            headerRight: () => (
-                <View style={styles.actions}>
-                    <IconButton icon="download" label="Save offline" onPress={() => void saveOffline(entry)} />
-                    <IconButton icon="openIn" label="Open in" onPress={() => void openIn(entry)} />
-                </View>
-            ),
+            headerRight: () => <IconButton icon="openIn" label="Open in" onPress={() => void openIn(entry)} />,
         });
     }, [navigation, entry]);
 
@@ -64,7 +57,3 @@ export default function DocumentScreen({ route, navigation }: ScreenProps<'Docum
         }
     }
 }
-
-const styles = StyleSheet.create({
-    actions: { flexDirection: 'row' },
-});

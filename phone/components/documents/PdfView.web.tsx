@@ -6,7 +6,8 @@ import { Loading } from '@/components/ui/Loading';
 import { useTheme } from '@/hooks/useTheme';
 import type { PdfViewProps } from './PdfView';
 
-const PAGE_PIXELS_WIDE = 1800;
+/** Pages are drawn at twice their size on the screen, for zooming, up to this. */
+const MOST_PIXELS_WIDE = 2000;
 
 async function openPdf(url: string, parser: Worker): Promise<PDFDocumentProxy> {
     // Loaded with the first PDF, since pdf.js is large.
@@ -21,7 +22,8 @@ function PdfPage({ pdf, pageNumber }: { pdf: PDFDocumentProxy; pageNumber: numbe
     useEffect(() => {
         const draw = async (canvas: HTMLCanvasElement): Promise<void> => {
             const page = await pdf.getPage(pageNumber);
-            const viewport = page.getViewport({ scale: PAGE_PIXELS_WIDE / page.getViewport({ scale: 1 }).width });
+            const pixelsWide = Math.min(canvas.clientWidth * window.devicePixelRatio * 2, MOST_PIXELS_WIDE);
+            const viewport = page.getViewport({ scale: pixelsWide / page.getViewport({ scale: 1 }).width });
             Object.assign(canvas, { width: viewport.width, height: viewport.height });
             setAspectRatio(viewport.width / viewport.height);
             await page.render({ canvas, viewport }).promise;
