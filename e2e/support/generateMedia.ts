@@ -112,3 +112,23 @@ async function markPortrait(file: string): Promise<void> {
     [0, 1, 0, -1, 0].forEach((value, cell) => bytes.writeInt32BE(value * 0x10000, matrixAt + cell * 4));
     await writeFile(file, bytes);
 }
+
+/** The sRGB colour that a correct player shows, near enough, for `generateHdrVideo`. */
+export const HDR_COLOUR = [180, 60, 40];
+
+/** Writes 10-bit BT.2020 video of one orange. Shown without tone mapping it is a pale brown. */
+export function generateHdrVideo(file: string, transfer: 'smpte2084' | 'arib-std-b67'): Promise<string> {
+    const signal = { smpte2084: '0x74503c', 'arib-std-b67': '0x8f4227' }[transfer];
+    return generateVideo(file, {
+        seconds: 5,
+        picture: `color=${signal}:s=320x180,format=rgb24,scale=out_color_matrix=bt2020,format=yuv420p10le`,
+        args: [
+            '-pix_fmt',
+            'yuv420p10le',
+            '-colorspace',
+            'bt2020nc',
+            '-vf',
+            `setparams=color_primaries=bt2020:color_trc=${transfer}`,
+        ],
+    });
+}

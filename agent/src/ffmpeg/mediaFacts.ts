@@ -137,11 +137,15 @@ export function factsFromReport(json: string): MediaFacts {
     const video = defaultsFirst.find((stream) => stream.codec_type === 'video' && stream.width && stream.height);
     const audio = defaultsFirst.find((stream) => stream.channels && stream.sample_rate);
     const demuxer = format.format_name.replace(/,.*/, '');
+    // Matroska counts its length from zero, even where its first frame comes later.
+    const fileEndSec = format.duration - (demuxer === 'matroska' ? Math.max(0, format.start_time) : 0);
+    const trackEnds = [video, audio].map((stream) =>
+        stream ? (trackOf(stream, format.start_time).endSec ?? Infinity) : 0,
+    );
     return {
         demuxer,
         isQuickTime: format.tags?.major_brand.trim() === 'qt',
-        // Matroska counts its length from zero, even where its first frame comes later.
-        durationSec: format.duration - (demuxer === 'matroska' ? Math.max(0, format.start_time) : 0),
+        durationSec: Math.min(fileEndSec, Math.max(...trackEnds)),
         video: video && { ...trackOf(video, format.start_time), ...videoOf(video) },
         audio: audio && {
             ...trackOf(audio, format.start_time),

@@ -1,20 +1,20 @@
-const REMEMBERED_SEGMENTS = 8;
-/** Opening the file and reaching the first frame say nothing of the pace. */
-const START_UP_MS = 3000;
-const SHORTEST_TRIAL_MS = 5000;
+const REMEMBERED_SEGMENTS = 6;
+/** A device is called slow only after this long of work. */
+const TRIAL_MS = 8000;
 
 /** Whether segments are made as fast as they play. Time spent resting ahead of the player does not count. */
 export class Pace {
     readonly #segmentMs: number;
-    #spentMs: number[] = [];
-    #workingSince?: number = performance.now() + START_UP_MS;
+    readonly #spentMs: number[] = [];
+    #workingSince?: number = performance.now();
 
     constructor(segmentSec: number) {
         this.#segmentMs = segmentSec * 1000;
     }
 
     finishSegment(): void {
-        this.#spentMs = [...this.#spentMs, this.#currentMs].slice(-REMEMBERED_SEGMENTS);
+        this.#spentMs.push(this.#currentMs);
+        this.#spentMs.splice(0, this.#spentMs.length - REMEMBERED_SEGMENTS);
         this.#workingSince = undefined;
     }
 
@@ -22,13 +22,16 @@ export class Pace {
         this.#workingSince = performance.now();
     }
 
-    /** Takes the segment under way as about to finish, so a near miss is not called slow. */
     get isTooSlow(): boolean {
-        const totalMs = this.#spentMs.reduce((sum, spent) => sum + spent, this.#currentMs);
-        return totalMs > Math.max(SHORTEST_TRIAL_MS, (this.#spentMs.length + 1) * this.#segmentMs);
+        const times = this.#currentMs > this.#segmentMs ? [...this.#spentMs, this.#currentMs] : this.#spentMs;
+        const totalMs = times.reduce((sum, spent) => sum + spent, 0);
+        // Most must be late, so that one long wait, for a seek or a sleeping disk, is not held against the device.
+        const isMostlyLate = times.filter((spent) => spent > this.#segmentMs).length > times.length / 2;
+        const isBehind = totalMs > Math.max(TRIAL_MS, times.length * this.#segmentMs);
+        return (isMostlyLate && isBehind) || this.#currentMs > TRIAL_MS;
     }
 
     get #currentMs(): number {
-        return Math.max(0, performance.now() - (this.#workingSince ?? Infinity));
+        return this.#workingSince === undefined ? 0 : performance.now() - this.#workingSince;
     }
 }
