@@ -1,10 +1,10 @@
-import { existsSync } from 'node:fs';
 import { cp, readFile, rename, rm, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 import { dayOf, pageSchema, photoSchema, type PhotoDay } from '@nfa/common';
 import * as fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
-import { bodyOf, PROJECT_ROOT } from '../../e2e/support/stack.ts';
+import { bodyOf } from '../../e2e/support/client.ts';
+import { HAS_SAMPLES, NO_SAMPLES, SAMPLES } from '../../e2e/support/samples.ts';
 import { photo, video } from './support/cameraFiles.ts';
 import { TestDevice } from './support/device.ts';
 
@@ -167,10 +167,8 @@ test('day counts, order, from and skip all describe one list', async () => {
     await fc.assert(agrees, { numRuns: 40 });
 });
 
-const SAMPLES = join(PROJECT_ROOT, '../shared/samples');
-
 test('files from real cameras get the time and the upright size that they record', async ({ skip }) => {
-    skip(!existsSync(SAMPLES), '../shared/samples is absent');
+    skip(!HAS_SAMPLES, NO_SAMPLES);
     const device = await TestDevice.prepare();
     const expected = JSON.parse(await readFile(join(SAMPLES, 'expected.json'), 'utf8'));
     const paths = Object.keys(expected).filter((path) => !path.startsWith('documents/'));

@@ -3,7 +3,7 @@ import { open, type FileHandle } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { ApiError, baseName, KIB } from '@nfa/common';
 import type { Request, Response } from 'express';
-import { READ_FLAGS } from '../share/readFlags.ts';
+import { READ_FLAGS } from '../share/openFlags.ts';
 import type { Located } from '../share/share.ts';
 import { clientHolds, listsTag } from './entityTags.ts';
 import { mimeTypeOf } from './mimeTypes.ts';

@@ -4,6 +4,7 @@ import { SEARCHABLE_KINDS } from '../rules/fileKinds.ts';
 import { newNameSchema } from '../rules/names.ts';
 import { ROOT_PATH, sharePathSchema } from '../rules/paths.ts';
 import { takenAtSchema } from '../rules/takenAt.ts';
+import { foldText } from '../rules/text.ts';
 import { pageQuerySchema } from './pages.ts';
 
 export const fileEntrySchema = z.object({
@@ -30,7 +31,10 @@ export const searchTextSchema = z
     .trim()
     .normalize('NFC')
     .max(LIMITS.nameBytes, 'This search is too long')
-    .refine((text) => [...text].length >= LIMITS.shortestQuery, `Type at least ${LIMITS.shortestQuery} characters`);
+    .refine(
+        (text) => [...text].length >= LIMITS.shortestQuery && foldText(text) !== '',
+        `Type at least ${LIMITS.shortestQuery} characters`,
+    );
 
 export const filesQuerySchema = pageQuerySchema.extend({
     path: sharePathSchema.default(ROOT_PATH),

@@ -1,7 +1,7 @@
 import { closeSync, fstatSync, openSync, readSync, realpathSync } from 'node:fs';
 import { parentPort } from 'node:worker_threads';
 import { isMissing } from '../../share/fileErrors.ts';
-import { READ_FLAGS } from '../../share/readFlags.ts';
+import { READ_FLAGS } from '../../share/openFlags.ts';
 import type { Metadata, MetadataRequest, OpenFile } from './metadata.ts';
 
 // Loaded at first use, since the one for videos alone takes tens of megabytes.

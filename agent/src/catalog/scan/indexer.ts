@@ -6,8 +6,8 @@ import { MetadataReader } from '../metadata/metadataReader.ts';
 import { loadGivenDates } from '../store/givenDates.ts';
 import type { IndexStore } from '../store/indexStore.ts';
 import { Chore } from './chore.ts';
+import { diskOf, type Disk } from './diskOf.ts';
 import { NameScanner } from './nameScanner.ts';
-import { isOnNetworkDisk } from './networkDisks.ts';
 import { WatchedFolders, type WatchedFolder } from './watchedFolders.ts';
 
 /** Lets the events of one copy gather. */
@@ -35,10 +35,11 @@ export class Indexer {
     readonly #scanning = this.#chore(() => this.#scan());
     readonly #following = this.#chore(() => this.#followChanges());
     readonly #reading = this.#chore(() => this.#readMetadata());
+    readonly #checkingDisk = this.#chore(() => this.#checkDisk());
 
     #meeting: Promise<void> | undefined;
     #isIndexing = true;
-    #isOnNetworkDisk = false;
+    #disk: Disk | undefined;
     #restUntil = 0;
 
     constructor(share: Share, store: IndexStore, onFailure: (error: unknown) => void) {
@@ -72,6 +73,7 @@ export class Indexer {
         for (const folder of this.#watched.all()) {
             if (!this.#isFollowed(folder)) this.#requestScan(folder.path);
         }
+        this.#checkingDisk.wake();
     }
 
     /** Whether the index can vouch for this folder as it is now. */
@@ -106,13 +108,13 @@ export class Indexer {
     async close(): Promise<void> {
         this.#stop.abort();
         this.metadata.close();
-        await Promise.all([this.#scanning, this.#following, this.#reading].map((chore) => chore.rested()));
+        for (const chore of [this.#checkingDisk, this.#scanning, this.#following, this.#reading]) await chore.rested();
         this.#watched.forgetAll();
     }
 
     #isFollowed(folder: WatchedFolder): boolean {
         const isTrusted = folder.isScanned && !this.#toScan.has(folder.path);
-        return isTrusted && this.#watched.isWatched(folder) && !this.#isOnNetworkDisk;
+        return isTrusted && this.#watched.isWatched(folder) && !this.#disk?.isOnNetwork;
     }
 
     #requestScan(path: string): void {
@@ -137,7 +139,7 @@ export class Indexer {
         if (!this.#meeting) await this.#share.assertAvailable();
         this.#meeting ??= (async () => {
             this.#isIndexing = true;
-            this.#isOnNetworkDisk = await isOnNetworkDisk(this.#share.root);
+            this.#disk = await diskOf(this.#share.root);
             await loadGivenDates(this.#share, this.#store);
         })().catch((error: unknown) => this.#fail(error));
         await this.#meeting;
@@ -158,6 +160,14 @@ export class Indexer {
         else if (!this.#scanning.isBusy && !this.names.isScanning) this.#isIndexing = false;
     }
 
+    /** No watch hears of a disk that is mounted over the share's folder. */
+    async #checkDisk(): Promise<void> {
+        await this.#share.assertAvailable();
+        if ((await diskOf(this.#share.root)).id === this.#disk?.id) return;
+        this.#forgetDisk();
+        this.#requestScan(ROOT_PATH);
+    }
+
     #chore(step: () => Promise<void>): Chore {
         return new Chore(async () => {
             if (!this.#stop.signal.aborted) await step().catch((error: unknown) => this.#fail(error));
@@ -168,10 +178,14 @@ export class Indexer {
         if (this.#stop.signal.aborted) return;
         if (!(error instanceof ApiError && error.code === 'share_unavailable')) return this.#onFailure(error);
         // The index stays as it is, and each visit looks whether the disk is back.
+        this.#forgetDisk();
+        this.#isIndexing = false;
+    }
+
+    #forgetDisk(): void {
         this.#meeting = undefined;
         this.#toScan.clear();
         this.#changed.clear();
         this.#watched.forgetAll();
-        this.#isIndexing = false;
     }
 }

@@ -90,7 +90,7 @@ export class WatchedFolders {
 
     #watch(folder: WatchedFolder, realPath: string): void {
         try {
-            folder.watcher = watch(realPath, { recursive: ONE_WATCH_SEES_ALL }, (event, name) => {
+            folder.watcher = watch(realPath, { recursive: ONE_WATCH_SEES_ALL, persistent: false }, (event, name) => {
                 this.#countEvent();
                 // A folder that is moved, removed or unmounted reports its own name.
                 if (!name || (event === 'rename' && name === baseName(realPath))) this.#listener.trackLost(folder.path);

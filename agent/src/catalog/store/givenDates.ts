@@ -5,6 +5,7 @@ import { createLog } from '@nfa/common/server/log';
 import { parseJson } from '@nfa/common/server/parseJson';
 import { z } from 'zod';
 import { undefinedIfMissing } from '../../share/fileErrors.ts';
+import { APPEND_FLAGS, READ_FLAGS } from '../../share/openFlags.ts';
 import { OWN_FOLDER, type Share } from '../../share/share.ts';
 import type { DiskEntry } from '../disk/readFolder.ts';
 import type { IndexStore } from './indexStore.ts';
@@ -39,7 +40,7 @@ export async function appendGivenDate(share: Share, file: DiskEntry, takenAt: st
     const { size, inode, modifiedMs } = file;
     const date: GivenDate = { format: FORMAT, size, modifiedSec: Math.trunc(modifiedMs / 1000), inode, takenAt };
     // The line break comes first, so that a line cut short by a crash spoils no other.
-    await appendFile(journalOf(share), `\n${JSON.stringify(date)}`).catch((error: unknown) =>
+    await appendFile(journalOf(share), `\n${JSON.stringify(date)}`, { flag: APPEND_FLAGS }).catch((error: unknown) =>
         log.warn("Could not keep an upload's date in the share", error),
     );
     return date;
@@ -50,7 +51,7 @@ export function saveGivenDates(store: IndexStore, dates: GivenDate[]): Promise<v
 }
 
 export async function loadGivenDates(share: Share, store: IndexStore): Promise<void> {
-    await using journal = await open(journalOf(share)).catch(undefinedIfMissing);
+    await using journal = await open(journalOf(share), READ_FLAGS).catch(undefinedIfMissing);
     const dates: GivenDate[] = [];
     for await (const line of journal?.readLines() ?? []) {
         const date = parseJson(givenDateSchema, line);

@@ -7,6 +7,16 @@ import { MIGRATIONS } from './migrations.ts';
 
 const log = createLog('index');
 
+const WRITER_SETTINGS = [
+    // A power cut may lose the last writes, which the scan at the next start makes again.
+    'synchronous = NORMAL',
+    // A scan writes the same pages over and over, so rarer checkpoints copy far less.
+    'wal_autocheckpoint = 8000',
+    'cache_size = -6000',
+    // So that a replaced row fires its delete trigger.
+    'recursive_triggers = ON',
+];
+
 export type Values = Record<string, string | number | undefined>;
 
 export function isDamage(error: unknown): boolean {
@@ -50,10 +60,7 @@ export class IndexStore {
         const writer = await openDatabase(file, MIGRATIONS);
         let store: IndexStore | undefined;
         try {
-            // A power cut may lose the last writes, which the scan at the next start makes again.
-            await writer.query('PRAGMA synchronous = NORMAL');
-            // So that a replaced row fires its delete trigger.
-            await writer.query('PRAGMA recursive_triggers = ON');
+            for (const setting of WRITER_SETTINGS) await writer.query(`PRAGMA ${setting}`);
             await writer.query('INSERT OR IGNORE INTO share VALUES ($root)', { bind: { root } });
             const shares = await writer.query('SELECT root FROM share', { type: QueryTypes.SELECT });
             if (shares.length === 1) store = new IndexStore(writer, await openDatabase(file, MIGRATIONS));
@@ -92,7 +99,7 @@ export class IndexStore {
     async writeBatch(rows: object[], sql: string, values: Values = {}): Promise<void> {
         if (!rows[0]) return;
         const columns = Object.keys(rows[0]).map((field, index) => `value ->> ${index} AS ${field}`);
-        await this.write(`WITH batch AS MATERIALIZED (SELECT ${columns.join()} FROM json_each($batch)) ${sql}`, {
+        await this.write(`WITH batch AS MATERIALIZED (SELECT ${columns.join()} FROM jsonb_each($batch)) ${sql}`, {
             ...values,
             batch: JSON.stringify(rows.map(Object.values)),
         });
