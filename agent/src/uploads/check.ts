@@ -1,8 +1,6 @@
-import { relative } from 'node:path';
 import { joinPath, type UploadCheck, type UploadCheckResult } from '@nfa/common';
 import type { Located } from '../share/share.ts';
 import type { UploadParts } from './parts.ts';
-import { filesOfSize } from './sizeSearch.ts';
 import { forEachAtOnce } from './slowWork.ts';
 import type { Content } from './storedHashes.ts';
 
@@ -42,17 +40,16 @@ export async function checkUploads(
 
 /** Only a file of the same size can hold the same bytes, so few are ever hashed. */
 async function lookUnderOtherNames(
-    { listings, hashes }: UploadParts,
+    { catalog, hashes }: UploadParts,
     folder: Located,
     questions: Question[],
 ): Promise<void> {
     const byHash = Map.groupBy(questions, ({ sha256 }) => sha256);
-    const candidates = await filesOfSize(listings, folder.realPath, new Set(questions.map(({ size }) => size)));
-    await forEachAtOnce(FILES_AT_ONCE, candidates, async ({ realPath, facts }) => {
-        facts.sha256 ??= await hashes.sha256Of(realPath);
-        for (const question of byHash.get(facts.sha256 ?? '') ?? []) {
-            const path = joinPath(folder.path, relative(folder.realPath, realPath));
-            if (question.storedAt === null && (await hashes.holds(path, question))) question.storedAt ??= path;
+    const candidates = await catalog.filesOfSize(folder, [...new Set(questions.map(({ size }) => size))]);
+    await forEachAtOnce(FILES_AT_ONCE, candidates, async (file) => {
+        for (const question of byHash.get(await hashes.likelySha256(file)) ?? []) {
+            if (question.storedAt === null && (await hashes.holds(file.path, question)))
+                question.storedAt ??= file.path;
         }
     });
 }

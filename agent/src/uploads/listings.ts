@@ -16,28 +16,22 @@ function clashKey(name: string): string {
     return name.normalize('NFD').toUpperCase();
 }
 
-export interface Listed {
-    name: string;
-    /** Missing until a check has looked at it. */
-    facts?: { kind: 'file' | 'folder' | 'other'; size: number; changedMs: number; sha256?: string };
-}
-
-export class Listing {
-    readonly items = new Map<string, Listed>();
+class Listing {
+    readonly names = new Set<string>();
     readonly #byClashKey = new Map<string, string>();
     stamp = '';
     /** Whether an unchanged stamp proves unchanged names. */
     isSettled = false;
     readAt = 0;
 
-    add(item: Listed): void {
-        this.items.set(item.name, item);
-        this.#byClashKey.set(clashKey(item.name), item.name);
+    add(name: string): void {
+        this.names.add(name);
+        this.#byClashKey.set(clashKey(name), name);
     }
 
     /** The name in this folder that `name` clashes with. */
     namesake(name: string): string | undefined {
-        return this.items.has(name) ? name : this.#byClashKey.get(clashKey(name));
+        return this.names.has(name) ? name : this.#byClashKey.get(clashKey(name));
     }
 }
 
@@ -47,9 +41,8 @@ export class Listings {
     readonly #turns = new PQueue({ concurrency: 1 });
     readonly #cache = new LRUCache<string, Listing>({
         maxSize: MOST_NAMES,
-        sizeCalculation: ({ items }) => Math.min(MOST_NAMES, items.size + 1),
+        sizeCalculation: ({ names }) => Math.min(MOST_NAMES, names.size + 1),
         ttl: KEEP_MS,
-        noUpdateTTL: true,
         ttlAutopurge: true,
     });
 
@@ -66,11 +59,11 @@ export class Listings {
     /** Gives the name that is in the way. With none, it runs `create`, while no other upload can take a name. */
     takeName(realFolder: string, name: string, create?: () => Promise<void>): Promise<string | undefined> {
         return this.#turns.add(async () => {
-            const listing = await this.#read(realFolder, ({ items }) => items.size > FEW_NAMES);
+            const listing = await this.#read(realFolder, ({ names }) => names.size > FEW_NAMES);
             const namesake = listing.namesake(name);
             if (namesake !== undefined || !create) return namesake;
             await create();
-            listing.add({ name });
+            listing.add(name);
             listing.stamp = stampOf(await stat(realFolder));
             listing.isSettled = false;
             return undefined;
@@ -85,9 +78,9 @@ export class Listings {
 
         const isSettled = Date.now() - Math.max(stats.ctimeMs, stats.mtimeMs) > CLOCK_TICK_MS;
         const names = (await readdir(realFolder)).filter(this.#share.visibilityIn(realFolder));
-        const isSame = known?.items.size === names.length && names.every((name) => known.items.has(name));
+        const isSame = known?.names.size === names.length && names.every((name) => known.names.has(name));
         const listing = isSame ? known : new Listing();
-        if (!isSame) for (const name of names) listing.add(known?.items.get(name) ?? { name });
+        if (!isSame) for (const name of names) listing.add(name);
         this.#cache.set(realFolder, Object.assign(listing, { stamp: stampOf(stats), isSettled, readAt }));
         return listing;
     }

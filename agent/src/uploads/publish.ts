@@ -11,7 +11,6 @@ import {
 } from '@nfa/common';
 import { systemCodeOf } from '@nfa/common/server/systemErrors';
 import PQueue from 'p-queue';
-import { moveWithoutOverwrite } from '../files/moveWithoutOverwrite.ts';
 import { assertNotHidden } from '../share/hiddenNames.ts';
 import type { Located } from '../share/share.ts';
 import { syncFolder } from '../share/syncFolder.ts';
@@ -79,7 +78,7 @@ async function moveIn(
     await staged.seal(new Date(takenAt ?? Date.now()));
     try {
         const namesake = await parts.listings.takeName(folder.realPath, name, () =>
-            moveWithoutOverwrite(staged.path, realPath),
+            parts.staging.moveOut(staged, realPath),
         );
         if (namesake !== undefined) return namesake;
     } catch (error) {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { access, constants, mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { baseName, newNameSchema, parentPath, parseInput, ROOT_PATH } from '@nfa/common';
+import { baseName, newNameSchema, parentPath, parseInput, ROOT_PATH, sharePathSchema } from '@nfa/common';
+import { moveWithoutOverwrite } from '../files/moveWithoutOverwrite.ts';
 import { undefinedIfMissing } from '../share/fileErrors.ts';
 import { assertNotHidden, OWN_FOLDER } from '../share/hiddenNames.ts';
 import type { Located, Share } from '../share/share.ts';
@@ -14,6 +15,8 @@ export const RESUMABLE_FOR_MS = 7 * 24 * HOUR_MS;
 
 /** Also the staged file's extension. A `single` one lives only as long as its request. */
 export type StagedKind = 'single' | 'resumable';
+
+const OWN_NAME = /^[\da-f-]{45}\.(single|resumable|placeholder)$/;
 
 /** Where uploads wait until they are whole: a hidden folder on their target's own disk. */
 export class Staging {
@@ -50,7 +53,7 @@ export class Staging {
     async beginUnder(realFolder: string, size: number, kind: StagedKind): Promise<StagedFile> {
         await mkdir(stagingFolderIn(realFolder), { recursive: true });
         await this.sweep(realFolder);
-        const path = join(stagingFolderIn(realFolder), `${this.#run}-${randomUUID()}.${kind}`);
+        const path = join(stagingFolderIn(realFolder), this.#newName(kind));
         await writeFile(path, '', { flag: 'wx' });
         const staged = new StagedFile(path, await stat(path));
         this.#inUse.set(path, staged);
@@ -71,6 +74,20 @@ export class Staging {
         return staged;
     }
 
+    /** A disk with no hard links holds an empty file under the name for an instant. A note lets `sweep` undo that. */
+    async moveOut(staged: StagedFile, realPath: string): Promise<void> {
+        let note: string | undefined;
+        try {
+            await moveWithoutOverwrite(staged.path, realPath, async () => {
+                if (staged.size === 0) return;
+                note = join(dirname(staged.path), this.#newName('placeholder'));
+                await writeFile(note, this.#share.pathOf(realPath), { flush: true });
+            });
+        } finally {
+            if (note) await rm(note, { force: true });
+        }
+    }
+
     async discard(path: string): Promise<void> {
         const staged = this.#inUse.get(path);
         if (staged) this.room.release(staged);
@@ -83,13 +100,26 @@ export class Staging {
         if (Date.now() - (this.#sweptAt.get(realFolder) ?? 0) < HOUR_MS) return;
         this.#sweptAt.set(realFolder, Date.now());
         const folder = stagingFolderIn(realFolder);
-        for (const name of (await readdir(folder).catch(undefinedIfMissing)) ?? []) {
-            const stats = await stat(join(folder, name)).catch(undefinedIfMissing);
-            const isLeftByCrash = name.endsWith('.single') && !name.startsWith(this.#run);
+        const names = (await readdir(folder).catch(undefinedIfMissing)) ?? [];
+        for (const name of names.filter((one) => OWN_NAME.test(one))) {
+            const path = join(folder, name);
+            const stats = await stat(path).catch(undefinedIfMissing);
+            if (!stats?.isFile()) continue;
+            const isLeftByCrash = !name.endsWith('.resumable') && !name.startsWith(this.#run);
+            if (isLeftByCrash && name.endsWith('.placeholder')) await this.#removePlaceholder(path);
             // The modified time may already be the capture date, so age goes by the status-change time.
-            const hasExpired = stats && Date.now() - stats.ctimeMs > RESUMABLE_FOR_MS;
-            if (stats?.isFile() && (isLeftByCrash || hasExpired)) await this.discard(join(folder, name));
+            if (isLeftByCrash || Date.now() - stats.ctimeMs > RESUMABLE_FOR_MS) await this.discard(path);
         }
+    }
+
+    async #removePlaceholder(note: string): Promise<void> {
+        const path = sharePathSchema.safeParse(await readFile(note, 'utf8')).data;
+        const found = path ? await this.#share.locateFile(path).catch(() => undefined) : undefined;
+        if (found?.stats.size === 0) await rm(found.realPath);
+    }
+
+    #newName(extension: StagedKind | 'placeholder'): string {
+        return `${this.#run}-${randomUUID()}.${extension}`;
     }
 
     async #topOfDisk(realFolder: string, disk: number): Promise<string> {

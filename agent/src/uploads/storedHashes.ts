@@ -4,6 +4,8 @@ import { dirname } from 'node:path';
 import { KIB } from '@nfa/common';
 import { createLog } from '@nfa/common/server/log';
 import { systemCodeOf } from '@nfa/common/server/systemErrors';
+import { LRUCache } from 'lru-cache';
+import type { SizedFile } from '../catalog/queries/search.ts';
 import { undefinedIfMissing } from '../share/fileErrors.ts';
 import type { Share } from '../share/share.ts';
 import { stampOf } from '../share/stamp.ts';
@@ -17,6 +19,8 @@ const log = createLog('uploads');
 /** A smaller file is read faster than its hash is looked up. */
 const WORTH_RECORDING_BYTES = 16 * KIB;
 
+const MOST_IN_MEMORY = 150_000;
+
 export interface Content {
     size: number;
     sha256: string;
@@ -26,6 +30,7 @@ export interface Content {
 export class StoredHashes {
     readonly #share: Share;
     readonly #records: UploadRecords;
+    readonly #recent = new LRUCache<string, string>({ maxSize: MOST_IN_MEMORY, sizeCalculation: () => 1 });
     readonly #hashing = new SharedWork<FileHash | undefined>();
 
     constructor(share: Share, records: UploadRecords) {
@@ -44,11 +49,17 @@ export class StoredHashes {
         return true;
     }
 
-    /** Undefined where the file cannot be read, or is being written. */
-    sha256Of(realPath: string): Promise<string | undefined> {
-        return stat(realPath)
-            .then(async (stats) => (stats.isFile() ? (await this.#hash(realPath, stats))?.sha256 : undefined))
+    /** Good for ruling a file out without touching the disk again. Empty where it cannot be read, or is being written. */
+    async likelySha256({ path, size, changedMs }: SizedFile): Promise<string> {
+        const key = `${size}-${changedMs}-${path}`;
+        const known = this.#recent.get(key);
+        if (known) return known;
+        const hash = await this.#share
+            .locate(path)
+            .then(({ realPath, stats }) => (stats.isFile() ? this.#hash(realPath, stats) : undefined))
             .catch(undefinedIfUnreadable);
+        this.#recent.set(key, hash?.sha256);
+        return hash?.sha256 ?? '';
     }
 
     async record(realPath: string, stats: Stats, hash: FileHash): Promise<void> {
