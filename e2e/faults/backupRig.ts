@@ -1,0 +1,39 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { onTestFinished } from 'vitest';
+import { NodePhone } from '../nodePhone/nodePhone.ts';
+import { startStack, type Part, type StackOptions } from '../support/stack.ts';
+import { UploadProxy } from './uploadProxy.ts';
+
+export const IS_FULL_RUN = Boolean(process.env.NFA_FULL_TESTS);
+
+export async function sha256OfFile(path: string): Promise<string> {
+    const hash = createHash('sha256');
+    await pipeline(createReadStream(path), hash);
+    return hash.digest('hex');
+}
+
+/** Phone, proxy, gateway and agent, for the length of one test. */
+export async function startBackupRig(options?: StackOptions) {
+    const stack = await startStack(options);
+    onTestFinished(() => stack.close());
+    const proxy = await UploadProxy.start(stack.url);
+    onTestFinished(() => proxy.close());
+    const { account, deviceId } = stack;
+    const phone = await NodePhone.install(
+        { home: join(stack.tempDir, 'phone'), url: proxy.url, account, deviceId },
+        [],
+    );
+    onTestFinished(() => phone.close());
+    await phone.launch();
+
+    const restart = (part: Part) => () => part.stop('SIGKILL').then(() => part.start());
+    const killAndRestart = {
+        app: () => phone.kill().then(() => phone.launch()),
+        gateway: restart(stack.gateway),
+        agent: restart(stack.agent),
+    };
+    return { stack, proxy, phone, killAndRestart, backupFolder: join(stack.share, 'Photos/Backup') };
+}
