@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { X509Certificate } from 'node:crypto';
 import { mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -12,7 +11,5 @@ export function makeCertificate(folder: string, altNames = 'IP:127.0.0.1') {
     execFileSync('openssl', [...request, '-addext', `subjectAltName=${altNames}`, '-keyout', key, '-out', cert], {
         stdio: 'pipe',
     });
-    const ca = readFileSync(cert);
-    const { fingerprint256 } = new X509Certificate(ca);
-    return { cert, key, ca, fingerprint256, flags: ['--tls-cert', cert, '--tls-key', key] };
+    return { cert, key, ca: readFileSync(cert), flags: ['--tls-cert', cert, '--tls-key', key] };
 }

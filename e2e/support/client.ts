@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Account, Device } from '@nfa/common';
+import type { Account, Credentials, Device } from '@nfa/common';
 
 export interface CallOptions extends Omit<RequestInit, 'headers'> {
     params?: Record<string, string | number | undefined>;
@@ -39,7 +39,7 @@ export async function register(url: string, email = `${randomUUID()}@example.org
     return { ...(await bodyOf<Account>(call(`${url}/auth/register`, { json: { email, password } }))), password };
 }
 
-export async function signIn(url: string, { email, password }: TestAccount): Promise<TestAccount> {
+export async function signIn(url: string, { email, password }: Credentials): Promise<TestAccount> {
     return { ...(await bodyOf<Account>(call(`${url}/auth/login`, { json: { email, password } }))), password };
 }
 

@@ -7,9 +7,9 @@ export interface CuttableLink {
     size(): number;
     /** Resets every open connection. */
     cut(): void;
-    /** Resets the connection that carries the nth byte from now, in either direction, or with `all` every one. */
-    cutAfter(bytes: number, all?: boolean): void;
-    /** Resets the next connection on which the server sends this text, before the text arrives. */
+    /** Silences the connection that carries the nth byte from now, and then gives the means to reset it. */
+    silenceAfter(bytes: number): Promise<() => void>;
+    /** Resets the next connection that carries this text, before the text arrives. */
     cutOnSight(text: string): void;
     /** Swallows everything on the open connections from now on, their ends included. New ones work. */
     silence(): void;
@@ -24,7 +24,7 @@ interface Pair {
 /** A TCP proxy to a server on loopback that fails on request. */
 export async function startCuttableLink(serverUrl: string): Promise<CuttableLink> {
     const pairs = new Set<Pair>();
-    let fuse = { bytes: Infinity, all: false };
+    let fuse: { bytes: number; blow(cut: () => void): void } | undefined;
     let fatalText: string | undefined;
 
     function reset(pair: Pair) {
@@ -35,10 +35,11 @@ export async function startCuttableLink(serverUrl: string): Promise<CuttableLink
     function carry(pair: Pair, from: Socket, to: Socket) {
         from.on('data', (chunk) => {
             if (pair.silent) return;
-            fuse.bytes -= chunk.length;
-            if (fuse.bytes <= 0) {
-                fuse.bytes = Infinity;
-                return fuse.all ? pairs.forEach(reset) : reset(pair);
+            if (fuse && (fuse.bytes -= chunk.length) <= 0) {
+                pair.silent = true;
+                fuse.blow(() => reset(pair));
+                fuse = undefined;
+                return;
             }
             if (fatalText && chunk.includes(fatalText)) {
                 fatalText = undefined;
@@ -47,7 +48,7 @@ export async function startCuttableLink(serverUrl: string): Promise<CuttableLink
             if (!to.write(chunk)) from.pause();
         });
         to.on('drain', () => from.resume());
-        from.on('error', () => {}).on('close', () => pair.silent || reset(pair));
+        from.on('error', () => {}).on('close', () => (pair.silent && !to.destroyed) || reset(pair));
     }
 
     const listener = createServer({ noDelay: true }, (client) => {
@@ -63,7 +64,7 @@ export async function startCuttableLink(serverUrl: string): Promise<CuttableLink
         url: `http://127.0.0.1:${(listener.address() as AddressInfo).port}`,
         size: () => pairs.size,
         cut: () => pairs.forEach(reset),
-        cutAfter: (bytes, all = false) => (fuse = { bytes, all }),
+        silenceAfter: (bytes) => new Promise((blow) => (fuse = { bytes, blow })),
         cutOnSight: (text) => (fatalText = text),
         silence: () => pairs.forEach((pair) => (pair.silent = true)),
         close() {

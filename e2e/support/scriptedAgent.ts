@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
+import type { Duplex } from 'node:stream';
 import { randomSecret } from '@nfa/common/server/secrets';
 import { deviceIdOf, TUNNEL } from '@nfa/common/server/tunnelProtocol';
 import { dial } from '../../agent/src/tunnel/dial.ts';
@@ -10,8 +11,11 @@ export const GREETING = { name: 'Scripted', model: 'linux-x64', firmware: '0.1.0
 /** The agent's real tunnel in this process, answering as the test says. It takes any admin password. */
 export function startScriptedAgent(gatewayUrl: string, answer: RequestListener) {
     const secret = randomSecret();
-    const server = createServer(answer);
-    return new Promise<{ deviceId: string; close(): void }>((resolve) => {
+    const dataSockets = new Set<Duplex>();
+    const server = createServer(answer).on('connection', (socket) => {
+        dataSockets.add(socket.once('close', () => dataSockets.delete(socket)));
+    });
+    return new Promise<{ deviceId: string; dataSockets: Set<Duplex>; close(): void }>((resolve) => {
         const tunnel: Tunnel = new Tunnel({
             gatewayUrl,
             secret,
@@ -19,7 +23,8 @@ export function startScriptedAgent(gatewayUrl: string, answer: RequestListener) 
             log: { info() {}, warn() {}, error() {} },
             checkPassword: async () => true,
             serve: (connection) => server.emit('connection', connection),
-            onFirstConnect: () => resolve({ deviceId: deviceIdOf(secret), close: () => tunnel[Symbol.dispose]() }),
+            onFirstConnect: () =>
+                resolve({ deviceId: deviceIdOf(secret), dataSockets, close: () => tunnel[Symbol.dispose]() }),
         });
     });
 }

@@ -4,7 +4,7 @@ import express, { type Express } from 'express';
 import { identifyByToken } from './accounts/caller.ts';
 import { accountRoutes } from './accounts/routes.ts';
 import { deviceRoutes } from './devices/routes.ts';
-import { drainRefusedBody } from './http/bodies.ts';
+import { drainRefusedBody, refuseOversizedJson } from './http/bodies.ts';
 import { limitFloods } from './http/rateLimits.ts';
 import { securityHeaders, webAppRoutes } from './http/webApp.ts';
 import { log } from './log.ts';
@@ -24,7 +24,7 @@ export function createApp(services: Services, { trustProxy, register, webDir }: 
     const floodLimit = limitFloods();
 
     app.use(tunnelRoutes(services.tunnels, floodLimit));
-    app.use(drainRefusedBody, identifyByToken(services.sessions));
+    app.use(drainRefusedBody, refuseOversizedJson, identifyByToken(services.sessions));
     app.use('/stream/:ticket', identifyByTicket(services.tickets));
     app.use(floodLimit, relayRoutes(services));
 

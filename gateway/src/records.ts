@@ -1,7 +1,9 @@
 import { appendFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { openDatabase, type Migration } from '@nfa/common/server/database';
+import { messageOf } from '@nfa/common/server/log';
 import { OWNER_ONLY } from '@nfa/common/server/secrets';
+import { StartupError } from '@nfa/common/server/systemErrors';
 import { QueryTypes, type Sequelize } from 'sequelize';
 
 /** Times are milliseconds since 1970. */
@@ -39,7 +41,14 @@ export class Records implements AsyncDisposable {
         const file = recordsFile(dataDir);
         // SQLite would make the file readable by all. Its side files take this mode too.
         await appendFile(file, '', { mode: OWNER_ONLY });
-        return new Records(await openDatabase(file, MIGRATIONS));
+        try {
+            return new Records(await openDatabase(file, MIGRATIONS));
+        } catch (error) {
+            if (error instanceof StartupError) throw error;
+            throw new StartupError(
+                `${file} cannot be opened (${messageOf(error)}). If it is damaged, restore a backup.`,
+            );
+        }
     }
 
     select<Row extends object>(sql: string, ...bind: Value[]): Promise<Row[]> {

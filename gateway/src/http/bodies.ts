@@ -1,7 +1,15 @@
+import { ApiError, LIMITS } from '@nfa/common';
 import { json, type Request, type RequestHandler } from 'express';
 import { GATEWAY_LIMITS } from '../limits.ts';
 
 export const jsonBody: RequestHandler = json({ limit: GATEWAY_LIMITS.jsonBodyBytes });
+
+/** The JSON parser, here and on the agent, would wait for the whole of such a body before refusing it. */
+export const refuseOversizedJson: RequestHandler = (request, _response, next) => {
+    const isOversized = Number(request.headers['content-length']) > LIMITS.jsonBodyBytes && request.is('json');
+    if (isOversized) throw new ApiError('too_large', 'The request is too large');
+    next();
+};
 
 export function hasBody({ headers }: Request): boolean {
     return headers['transfer-encoding'] !== undefined || Number(headers['content-length']) > 0;

@@ -42,7 +42,8 @@ export function runExchange(socket: Duplex, { request, response, toAgent, device
         });
         response.once('close', abandon);
 
-        if (hasBody(request)) request.pipe(outgoing);
+        // The headers go ahead of a body, since the agent may refuse it by its length alone.
+        if (hasBody(request)) request.pipe(outgoing).flushHeaders();
         else outgoing.end();
     });
 }
