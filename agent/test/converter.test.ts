@@ -75,11 +75,18 @@ test('two viewers of one film keep a run each, a bounded way ahead', async () =>
     expect(converter.isTooSlow(film())).toBe(false);
 });
 
-test('working ahead gives way while a seek is waiting', async () => {
+test('a seek ends the run that it leaves behind', async () => {
+    const { seen, ask } = simulate(1000);
+    void ask(0).then(() => ask(200));
+    await vi.advanceTimersByTimeAsync(4000);
+    expect([seen.starts, seen.alive]).toEqual([[0, 200], 1]);
+});
+
+test('working ahead gives way while someone else is waiting', async () => {
     const { seen, ask } = simulate(1000);
     void ask(0);
     await vi.advanceTimersByTimeAsync(1500);
-    void Promise.all([ask(200), ask(201)]);
+    void Promise.all([ask(200, 'other'), ask(201, 'other')]);
     await vi.advanceTimersByTimeAsync(2000);
     expect(seen.made).toEqual([0, 1, 200, 201]);
 });

@@ -41,7 +41,9 @@ function videoOutput(conversion: Conversion, video: VideoTrack, firstSegment: nu
     });
     graph.outputArgs.push(
         ...['-c:v', 'libx264', '-preset', encoding.preset, '-crf', '22'],
-        ...['-maxrate', `${encoding.videoBitRate}`, '-bufsize', `${encoding.videoBitRate / 2}`],
+        ...['-maxrate', `${encoding.videoBitRate}`, '-bufsize', `${encoding.videoBitRate}`],
+        // A full buffer would let the first segment, which the viewer waits for, be the largest.
+        ...['-rc_init_occupancy', `${encoding.videoBitRate / 4}`],
         ...['-g', `${framesPerSegment}`, '-sc_threshold', '0'],
         ...['-colorspace', video.hdr ? 'bt709' : video.matrix],
     );

@@ -25,7 +25,7 @@ function keyOf(conversion: Conversion, index: number): string {
 
 /**
  * Decides which runs of ffmpeg exist and which may work. It follows requests, not viewers: two people at different
- * points of a film get a run each, and a seek leaves its old run to go idle.
+ * points of a film get a run each.
  */
 export class Converter {
     readonly #source: SegmentSource;
@@ -97,7 +97,9 @@ export class Converter {
             if (this.#waits.delete(wait)) this.#schedule();
         });
         this.#waits.add(wait);
-        this.#schedule();
+        // A seek most likely leaves a run behind. Someone who only plays on ends none, or two viewers would take turns.
+        if (this.#segments.has(keyOf(conversion, index - 1)) || this.#runFor(conversion, index)) this.#schedule();
+        else this.release(conversion.key);
         return promise;
     }
 
