@@ -2,18 +2,20 @@ import { readFile } from 'node:fs/promises';
 import type { ThumbnailSize } from '@nfa/common';
 import sharp from 'sharp';
 import { encodeThumbnail, mimeTypeOf, openPicture, type PictureSource } from './encode.ts';
-import { decodeHeic } from './heic.ts';
+import { decodeHeic, type HeicPart, TooManyPixels } from './heic.ts';
 
 export interface DecodeJob {
     source: PictureSource;
     size: ThumbnailSize;
     /** Absent for the formats that sharp decodes. */
-    heic?: { part: 'whole' | 'embedded'; colourProfile?: Uint8Array };
+    heic?: HeicPart;
+    maxPixels: number;
 }
 
 export interface DecodeReply {
     /** Absent where the picture, or the part asked for, cannot be decoded. */
     thumbnail?: Buffer;
+    hasTooManyPixels?: boolean;
 }
 
 /** iPhones shoot in Display P3, which looks dull unless marked. sharp can only convert raw pixels, not mark them. */
@@ -25,18 +27,18 @@ function withColourProfile(thumbnail: Buffer, profile?: Uint8Array): Buffer {
     return Buffer.concat([thumbnail.subarray(0, 2), marker, profile, thumbnail.subarray(2)]);
 }
 
-async function render({ source, size, heic }: DecodeJob): Promise<DecodeReply> {
+async function render({ source, size, heic, maxPixels }: DecodeJob): Promise<DecodeReply> {
     if (!heic) return { thumbnail: await encodeThumbnail(openPicture(source), size) };
 
-    const pixels = decodeHeic(typeof source === 'string' ? await readFile(source) : source, heic.part);
+    const pixels = decodeHeic(typeof source === 'string' ? await readFile(source) : source, heic, maxPixels);
     if (!pixels) return {};
-    const { data, ...raw } = pixels;
-    return { thumbnail: withColourProfile(await encodeThumbnail(sharp(data, { raw }), size), heic.colourProfile) };
+    const { data, colourProfile, ...raw } = pixels;
+    return { thumbnail: withColourProfile(await encodeThumbnail(sharp(data, { raw }), size), colourProfile) };
 }
 
 process.on('message', (job: DecodeJob) => {
     void render(job)
-        .catch((): DecodeReply => ({}))
+        .catch((error): DecodeReply => ({ hasTooManyPixels: error instanceof TooManyPixels }))
         .then((reply) => process.send?.(reply));
 });
 process.on('disconnect', () => process.exit());

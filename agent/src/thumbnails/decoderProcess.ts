@@ -2,6 +2,8 @@ import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
 import { workerUrl } from '@nfa/common/server/workers';
 import type { DecodeJob, DecodeReply } from './decode.worker.ts';
+import { type IsWanted, NewestFirst } from './newestFirst.ts';
+import { tooManyPixels } from './pixelLimits.ts';
 
 const JOB_TIMEOUT_MS = 90_000;
 
@@ -10,6 +12,7 @@ const JOB_TIMEOUT_MS = 90_000;
  * picture that exhausts the device's memory ends only this process.
  */
 export class DecoderProcess {
+    readonly #turns = new NewestFirst(1);
     readonly #lingerMs: number;
     #child?: ChildProcess;
     #deadline?: NodeJS.Timeout;
@@ -18,7 +21,11 @@ export class DecoderProcess {
         this.#lingerMs = lingerMs;
     }
 
-    async decode(job: DecodeJob): Promise<Buffer | undefined> {
+    decode(job: DecodeJob, isWanted: IsWanted): Promise<Buffer | undefined> {
+        return this.#turns.run(isWanted, () => this.#send(job));
+    }
+
+    async #send(job: DecodeJob): Promise<Buffer | undefined> {
         if (!this.#child?.connected) {
             this.#child = fork(workerUrl('decode', import.meta.url), { serialization: 'advanced', execArgv: [] });
         }
@@ -30,6 +37,7 @@ export class DecoderProcess {
                 once(this.#child, 'message', answered),
                 once(this.#child, 'exit', answered).then(() => Promise.reject(new Error('The decoder ended early'))),
             ])) as [DecodeReply];
+            if (reply.hasTooManyPixels) throw tooManyPixels('heldWhole');
             return reply.thumbnail;
         } finally {
             answered.abort();

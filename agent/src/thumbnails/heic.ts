@@ -1,9 +1,14 @@
 import libheif from 'libheif-js/wasm-bundle.js';
 import type { Dimensions } from '../ffmpeg/dimensions.ts';
 
-export interface Pixels extends Dimensions {
+export type HeicPart = 'whole' | 'embedded';
+
+export class TooManyPixels extends Error {}
+
+interface Pixels extends Dimensions {
     channels: 3 | 4;
     data: Buffer;
+    colourProfile?: Uint8Array;
 }
 
 type Pointer = number;
@@ -27,6 +32,18 @@ function resultOf(call: () => void): Pointer {
     call();
     if (read(errorCell) !== 0) throw new Error(`libheif failed with code ${read(errorCell)}`);
     return read(resultCell);
+}
+
+function allocate(bytes: number, owned: DisposableStack): Pointer {
+    return owned.adopt(libheif._malloc(bytes), (pointer) => libheif._free(pointer));
+}
+
+function colourProfileOf(handle: Pointer, owned: DisposableStack): Uint8Array | undefined {
+    const length = libheif._heif_image_handle_get_raw_color_profile_size(handle);
+    if (length === 0) return undefined;
+    const profile = allocate(length, owned);
+    resultOf(() => libheif._heif_image_handle_get_raw_color_profile(errorCell, handle, profile));
+    return libheif.HEAPU8.slice(profile, profile + length);
 }
 
 function sizeOf(handle: Pointer): Dimensions {
@@ -65,9 +82,9 @@ function embeddedThumbnail(primary: Pointer, owned: DisposableStack): Pointer | 
 }
 
 /** Upright pixels of the main picture or of its embedded thumbnail. Undefined where no usable one is embedded. */
-export function decodeHeic(file: Uint8Array, part: 'whole' | 'embedded'): Pixels | undefined {
+export function decodeHeic(file: Uint8Array, part: HeicPart, maxPixels: number): Pixels | undefined {
     using owned = new DisposableStack();
-    const bytes = owned.adopt(libheif._malloc(file.length), (pointer) => libheif._free(pointer));
+    const bytes = allocate(file.length, owned);
     libheif.HEAPU8.set(file, bytes);
     const context = owned.adopt(libheif._heif_context_alloc(), (pointer) => libheif._heif_context_free(pointer));
     resultOf(() => libheif._heif_context_read_from_memory_without_copy(errorCell, context, bytes, file.length, 0));
@@ -75,5 +92,8 @@ export function decodeHeic(file: Uint8Array, part: 'whole' | 'embedded'): Pixels
     owned.defer(() => libheif._heif_image_handle_release(primary));
 
     const handle = part === 'whole' ? primary : embeddedThumbnail(primary, owned);
-    return handle ? pixelsOf(handle, owned) : undefined;
+    if (!handle) return undefined;
+    const { width, height } = sizeOf(handle);
+    if (width * height > maxPixels) throw new TooManyPixels();
+    return { ...pixelsOf(handle, owned), colourProfile: colourProfileOf(primary, owned) };
 }

@@ -3,6 +3,7 @@ import { ApiError, kindOf, MIB, type ThumbnailSize } from '@nfa/common';
 import { fileTypeFromBuffer, fileTypeFromFile, type FileTypeResult } from 'file-type';
 import { damagedMedia } from '../ffmpeg/refusals.ts';
 import type { Located } from '../share/share.ts';
+import type { PictureSource } from './encode.ts';
 import { type IsWanted, NewestFirst } from './newestFirst.ts';
 import { PictureRenderer } from './pictures.ts';
 import { readSongTags } from './songTags.ts';
@@ -23,6 +24,14 @@ function isPicture(type: FileTypeResult | undefined): boolean {
     return PICTURE_TYPES.has(type?.ext ?? '');
 }
 
+async function sourceOf({ realPath, stats }: Located): Promise<PictureSource> {
+    if (stats.size > MAX_PICTURE_BYTES) {
+        throw new ApiError('too_large', `A picture of over ${MAX_PICTURE_BYTES / MIB} MB has no preview`);
+    }
+    // libvips takes brackets at the end of a path for options, and would open the file named without them.
+    return /]\s*$/.test(realPath) ? readFile(realPath) : realPath;
+}
+
 /** Finds a file's picture by what the file holds, whatever it is called. */
 export class ThumbnailRenderer {
     readonly #pictures = new PictureRenderer();
@@ -33,7 +42,13 @@ export class ThumbnailRenderer {
         const { file, size } = request;
         const type = await fileTypeFromFile(file.realPath);
         const kind = kindOf({ name: file.path });
-        if (isPicture(type)) return this.#renderPicture(request, isWanted);
+        if (isPicture(type)) {
+            return this.#pictures.render(
+                { source: await sourceOf(file), isHeic: type?.ext === 'heic' },
+                size,
+                isWanted,
+            );
+        }
         if (kind === 'audio') return this.#renderCover(request, isWanted);
         if (kind === 'video' || type?.mime.startsWith('video/')) {
             return this.#videos.run(isWanted, () => renderVideoFrame(file, size));
@@ -46,22 +61,12 @@ export class ThumbnailRenderer {
         this.#pictures.close();
     }
 
-    async #renderPicture({ file: { realPath, stats }, size }: ThumbnailRequest, isWanted: IsWanted): Promise<Buffer> {
-        if (stats.size > MAX_PICTURE_BYTES) {
-            throw new ApiError(
-                'too_large',
-                `This picture is over ${MAX_PICTURE_BYTES / MIB} MB, too large for a preview`,
-            );
-        }
-        // libvips takes brackets at the end of a path for options, and would open the file named without them.
-        return this.#pictures.render(/]\s*$/.test(realPath) ? await readFile(realPath) : realPath, size, isWanted);
-    }
-
     async #renderCover({ file, size, folderCover }: ThumbnailRequest, isWanted: IsWanted): Promise<Buffer> {
         const embedded = await this.#songs.run(isWanted, async () => {
             const { cover } = await readSongTags(file);
-            if (!cover || !isPicture(await fileTypeFromBuffer(cover))) return undefined;
-            return this.#pictures.render(cover, size, isWanted);
+            const type = cover && (await fileTypeFromBuffer(cover));
+            if (!cover || !isPicture(type)) return undefined;
+            return this.#pictures.render({ source: cover, isHeic: type?.ext === 'heic' }, size, isWanted);
         });
         if (embedded) return embedded;
         if (folderCover) return this.render({ file: folderCover, size }, isWanted);
