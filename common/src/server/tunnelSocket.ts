@@ -1,7 +1,6 @@
 import type { Socket } from 'node:net';
 import { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
-import { noteSpentBuffer } from './spentBuffers.ts';
 import { TUNNEL } from './tunnelProtocol.ts';
 
 const HEARTBEAT_MS = 3_000;
@@ -30,7 +29,6 @@ export function watchLiveness(socket: WebSocket, wire: Socket): void {
  */
 export function toByteStream(socket: WebSocket): Duplex {
     function send(bytes: Buffer, done: () => void): void {
-        noteSpentBuffer(bytes);
         let rest = bytes;
         for (; rest.length > TUNNEL.maxDataMessageBytes; rest = rest.subarray(TUNNEL.maxDataMessageBytes)) {
             socket.send(rest.subarray(0, TUNNEL.maxDataMessageBytes));
@@ -50,7 +48,6 @@ export function toByteStream(socket: WebSocket): Duplex {
         },
     });
     socket.on('message', (bytes: Buffer) => {
-        noteSpentBuffer(bytes);
         if (!stream.push(bytes)) socket.pause();
     });
     socket.once('close', () => stream.destroy());

@@ -17,8 +17,7 @@ export const securityHeaders: RequestHandler = helmet({
             styleSrc: ["'self'", "'unsafe-inline'"],
             workerSrc: ["'self'", 'blob:'],
             frameSrc: ["'self'", 'blob:'],
-            // Browsers show a PDF through a plug-in.
-            objectSrc: ['blob:'],
+            objectSrc: ["'none'"],
             baseUri: ["'none'"],
             formAction: ["'self'"],
             frameAncestors: ["'self'"],
