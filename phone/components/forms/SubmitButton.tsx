@@ -7,18 +7,17 @@ import type { Submission } from '@/hooks/useServerForm';
 export function SubmitButton({ label, submission }: { label: string; submission: Submission }): ReactElement {
     return (
         <View style={styles.block}>
-            <Button label={label} isBusy={submission.isRunning} onPress={submission.start} />
-            {submission.isRunning ? (
-                <Button kind="plain" label="Cancel" onPress={submission.cancel} />
-            ) : submission.error ? (
-                <AppText role="alert" aria-live="polite" tone="danger" centered>
+            {submission.error ? (
+                <AppText role="alert" aria-live="polite" tone="danger">
                     {submission.error}
                 </AppText>
             ) : null}
+            <Button label={label} isBusy={submission.isRunning} onPress={submission.start} />
+            {submission.isRunning && <Button kind="plain" label="Cancel" onPress={submission.cancel} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    block: { marginTop: 8, gap: 12 },
+    block: { marginTop: 8, gap: 16 },
 });

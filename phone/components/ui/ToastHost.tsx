@@ -30,7 +30,7 @@ const CONFIG: ToastConfig = { info: renderPill, error: renderPill };
 
 export function ToastHost(): ReactElement {
     const insets = useSafeAreaInsets();
-    return <Toast config={CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
+    return <Toast type="info" config={CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
 }
 
 const styles = StyleSheet.create({

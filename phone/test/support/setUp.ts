@@ -11,11 +11,7 @@ function loadOnce(name: string) {
 }
 
 // `jest.resetModules()` is a cold start of the app's own code. Libraries and mocks stand for the phone, and outlive it.
-for (const name of [
-    ...Object.keys(dependencies),
-    '@testing-library/react-native',
-    '@expo/vector-icons/MaterialIcons',
-]) {
+for (const name of [...Object.keys(dependencies), '@testing-library/react-native']) {
     if (!/^(expo|react-native$)/.test(name)) jest.doMock(name, () => loadOnce(name));
 }
 
