@@ -20,8 +20,10 @@ test('B6: a tree moved in from elsewhere reaches Photos and Search, and so do la
 
     renameSync(join(device.home, 'card'), device.onDisk('card'));
     await expect.poll(() => photosOf(device)).toEqual(['/card/DCIM/100/a.jpg 2001']);
+    const read = vi.spyOn(ReaderThread.prototype, 'read');
     renameSync(device.onDisk('card'), device.onDisk('Trip'));
     await expect.poll(() => device.find('a.jpg')).toEqual(['/Trip/DCIM/100/a.jpg']);
+    expect([await photosOf(device), read.mock.calls]).toEqual([['/Trip/DCIM/100/a.jpg 2001'], []]);
     await device.write({ 'Trip/DCIM/100/a.jpg': photoOf(2002), 'Trip/DCIM/101/b.jpg': photoOf(2003) });
     await expect.poll(() => photosOf(device)).toEqual(['/Trip/DCIM/101/b.jpg 2003', '/Trip/DCIM/100/a.jpg 2002']);
     rmSync(device.onDisk('Trip'), { recursive: true });

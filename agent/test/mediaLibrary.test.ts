@@ -12,7 +12,13 @@ import { photo, song } from './support/cameraFiles.ts';
 import { outcome, TestDevice } from './support/device.ts';
 
 const MUSIC = {
-    'a.mp3': song({ title: 'Second disc', artist: 'Étude', album: 'Double', disc: 2, track: 1 }),
+    'a.mp3': song({
+        title: 'Second disc',
+        artist: Buffer.from('Étude').toString('latin1'),
+        album: 'Double',
+        disc: 2,
+        track: 1,
+    }),
     'b.mp3': song({ title: 'Tenth', artist: 'ETUDE', album: 'double', disc: 1, track: '10/12' }),
     'c.mp3': song({ title: 'Second', artist: 'Étude', album: 'Double', track: 2 }),
     'd.mp3': song({ title: 'Own hit', artist: 'Étude', album: 'Hits' }),

@@ -1,9 +1,9 @@
-import { rm } from 'node:fs/promises';
 import { joinPath, LIMITS, parentPath, parseInput, pathQuerySchema, renameSchema } from '@nfa/common';
 import { json, Router, type Request, type Response } from 'express';
 import type { AgentContext, Feature } from '../feature.ts';
 import { assertNotHidden } from '../share/hiddenNames.ts';
 import { renameInPlace } from './moveWithoutOverwrite.ts';
+import { removeTree } from './removeTree.ts';
 import { Replies, type Reply } from './replies.ts';
 import { sendFile } from './sendFile.ts';
 
@@ -38,7 +38,7 @@ export async function filesFeature({ share, catalog, dataDir }: AgentContext): P
     router.delete('/files', async (request, response) => {
         const { path } = parseInput(pathQuerySchema, request.query);
         await change(request, response, async () => {
-            await rm((await share.locateForChange(path)).realPath, { recursive: true, maxRetries: 2 });
+            await removeTree(Buffer.from((await share.locateForChange(path)).realPath));
             await catalog.noteDeleted(path);
             return { status: 204 };
         });

@@ -54,12 +54,13 @@ async function* readChunks(file: FileHandle, stats: Stats, { start, end }: ByteR
 
 /**
  * Answers GET or HEAD with a file, honouring ranges and conditions. The type and the download's name come from
- * `located.path`. A Cache-Control header that is already set stays.
+ * `located.path`. A Cache-Control header that is already set stays. The file is served as if it began at `skipBytes`.
  */
 export async function sendFile(
     request: Request,
     response: Response,
     located: Pick<Located, 'path' | 'realPath'>,
+    skipBytes = 0,
 ): Promise<void> {
     const file = await open(located.realPath, READ_FLAGS);
     try {
@@ -79,9 +80,11 @@ export async function sendFile(
         });
         if (clientHolds(request, tag)) return void response.status(304).end();
 
-        const part = requestedRange(request, response, stats.size);
-        const range = part ?? { start: 0, end: stats.size - 1 };
-        if (part) response.status(206).set('Content-Range', `bytes ${part.start}-${part.end}/${stats.size}`);
+        const size = Math.max(0, stats.size - skipBytes);
+        const part = requestedRange(request, response, size);
+        const { start, end } = part ?? { start: 0, end: size - 1 };
+        if (part) response.status(206).set('Content-Range', `bytes ${start}-${end}/${size}`);
+        const range = { start: start + skipBytes, end: end + skipBytes };
         const name = baseName(located.path);
         // A stored page or drawing must never run as part of the web app.
         response

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { LIMITS, MIB } from '@nfa/common';
 import { parseFromTokenizer } from 'music-metadata';
 import { AbstractRandomAccessTokenizer, EndOfStreamError, type INormalizedReadChunkOptions } from 'strtok3';
@@ -26,14 +27,15 @@ class OpenFileTokenizer extends AbstractRandomAccessTokenizer {
     }
 }
 
-function tidy(tag: string | undefined): string | undefined {
-    return (
-        tag
-            ?.slice(0, LIMITS.nameBytes)
-            .toWellFormed()
-            .replace(/\p{Cc}/gu, ' ')
-            .trim() || undefined
-    );
+/** Many programs write UTF-8 into tags that are Latin-1 by their standard, which then read as "BjÃ¶rk". */
+function mendEncoding(tag: string): string {
+    const bytes = Buffer.from(tag, 'latin1');
+    return bytes.toString('latin1') === tag && isUtf8(bytes) ? bytes.toString() : tag;
+}
+
+function tidy(tag = ''): string | undefined {
+    const text = mendEncoding(tag).slice(0, LIMITS.nameBytes).toWellFormed();
+    return text.replace(/\p{Cc}/gu, ' ').trim() || undefined;
 }
 
 export async function read(song: OpenFile): Promise<Metadata> {

@@ -35,7 +35,7 @@ export class Indexer {
     readonly #scanning = this.#chore(() => this.#scan());
     readonly #following = this.#chore(() => this.#followChanges());
     readonly #reading = this.#chore(() => this.#readMetadata());
-    readonly #checkingDisk = this.#chore(() => this.#checkDisk());
+    readonly #revisiting = this.#chore(() => this.#revisit());
 
     #meeting: Promise<void> | undefined;
     #isIndexing = true;
@@ -67,13 +67,8 @@ export class Indexer {
     /** Someone is using the device, so this is the time to look at whatever no watch covers. */
     noteVisit(): void {
         if (this.#scanning.isBusy) return;
-        if (!this.#watched.get(ROOT_PATH)) return this.#requestScan(ROOT_PATH);
-        if (performance.now() < this.#restUntil) return;
-        this.#restUntil = performance.now() + SHORTEST_REST_MS;
-        for (const folder of this.#watched.all()) {
-            if (!this.#isFollowed(folder)) this.#requestScan(folder.path);
-        }
-        this.#checkingDisk.wake();
+        if (!this.#watched.get(ROOT_PATH)) this.#requestScan(ROOT_PATH);
+        else if (!this.#revisiting.isBusy && performance.now() > this.#restUntil) this.#revisiting.wake();
     }
 
     /** Whether the index can vouch for this folder as it is now. */
@@ -108,7 +103,7 @@ export class Indexer {
     async close(): Promise<void> {
         this.#stop.abort();
         this.metadata.close();
-        for (const chore of [this.#checkingDisk, this.#scanning, this.#following, this.#reading]) await chore.rested();
+        for (const chore of [this.#revisiting, this.#scanning, this.#following, this.#reading]) await chore.rested();
         this.#watched.forgetAll();
     }
 
@@ -123,14 +118,12 @@ export class Indexer {
     }
 
     async #scan(): Promise<void> {
-        const startedAt = performance.now();
         for (const path of this.#toScan) {
             this.#stop.signal.throwIfAborted();
             this.#toScan.delete(path);
             await this.#meetShare();
             await this.names.scanFolder(path).catch((error: unknown) => this.#fail(error));
         }
-        this.#restUntil = performance.now() + REST_PER_SCAN * (performance.now() - startedAt);
         this.#reading.wake();
     }
 
@@ -160,12 +153,21 @@ export class Indexer {
         else if (!this.#scanning.isBusy && !this.names.isScanning) this.#isIndexing = false;
     }
 
-    /** No watch hears of a disk that is mounted over the share's folder. */
-    async #checkDisk(): Promise<void> {
+    async #revisit(): Promise<void> {
         await this.#share.assertAvailable();
-        if ((await diskOf(this.#share.root)).id === this.#disk?.id) return;
-        this.#forgetDisk();
-        this.#requestScan(ROOT_PATH);
+        // No watch hears of a disk that is mounted over the share's folder.
+        if ((await diskOf(this.#share.root)).id !== this.#disk?.id) {
+            this.#forgetDisk();
+            return this.#requestScan(ROOT_PATH);
+        }
+        const startedAt = performance.now();
+        for (const folder of this.#watched.all()) {
+            if (!this.#isFollowed(folder)) this.#requestScan(folder.path);
+        }
+        await this.#scanning.rested();
+        this.#reading.wake();
+        const now = performance.now();
+        this.#restUntil = now + Math.max(SHORTEST_REST_MS, REST_PER_SCAN * (now - startedAt));
     }
 
     #chore(step: () => Promise<void>): Chore {

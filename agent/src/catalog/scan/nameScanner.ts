@@ -130,10 +130,16 @@ export class NameScanner {
         const entries = areGone ? [] : await inspectNames(share, located.realPath, names);
         // Everything looks deleted on a disk that has just been unmounted.
         if (entries.length < names.length) await share.assertAvailable();
-        await saveEntries(store, folderId, names, entries);
 
         const subfolders = entries.filter(({ isFile, isLink }) => !isFile && !isLink);
         const inodes = new Map(subfolders.map(({ name, inode }) => [name, inode]));
+        const namesByInode = new Map(subfolders.map(({ name, inode }) => [inode, name]));
+        for (const gone of names.filter((name) => !inodes.has(name))) {
+            const newName = namesByInode.get(watched.get(joinPath(path, gone))?.inode ?? NaN);
+            if (newName) await renameFolder(store, joinPath(path, gone), newName);
+        }
+        await saveEntries(store, folderId, names, entries);
+
         for (const name of names) {
             const child = joinPath(path, name);
             const isKnown = inodes.has(name) && watched.get(child)?.inode === inodes.get(name);
