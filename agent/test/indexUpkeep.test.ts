@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import * as fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 import { writeTree } from '../../e2e/support/folders.ts';
+import { IS_FULL_RUN } from '../../e2e/support/fullRun.ts';
 import { ReaderThread } from '../src/catalog/metadata/readerThread.ts';
 import { photo } from './support/cameraFiles.ts';
 import { TestDevice } from './support/device.ts';
@@ -51,7 +52,7 @@ test('after any run of changes on the device, the index comes to agree with the 
             .poll(async () => (await device.find('xx')).sort())
             .toEqual(onDisk.map((path) => `/${path}`).sort());
     });
-    await fc.assert(converges, { numRuns: process.env.NFA_FULL_TESTS ? 200 : 15, endOnFailure: true });
+    await fc.assert(converges, { numRuns: IS_FULL_RUN ? 200 : 15, endOnFailure: true });
 });
 
 test('a restart takes in what changed meanwhile, and reads no other file again', async () => {

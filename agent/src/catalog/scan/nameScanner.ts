@@ -79,8 +79,13 @@ export class NameScanner {
     async #scan(path: string, scope: Scope): Promise<void> {
         const { share, store, watched } = this.#parts;
         const located = await this.#locate(path);
-        if (!located) return watched.forget(path);
-        if (scope === 'new names' && watched.get(path)?.stamp === stampOf(located.stats)) return;
+        const earlier = watched.get(path);
+        if (!located) {
+            // It may only have a new name, which the folder above will tell by its inode.
+            if (earlier) earlier.isScanned = false;
+            return;
+        }
+        if (scope === 'new names' && earlier?.stamp === stampOf(located.stats)) return;
         await share.assertAvailable();
 
         const folder = watched.begin(located);
@@ -146,7 +151,7 @@ export class NameScanner {
             if (!isKnown) watched.forget(child);
             if (!inodes.has(name) || !sharePathSchema.safeParse(child).success) continue;
             watched.get(path)?.subfolders.add(child);
-            if (!isKnown) requestScan(child);
+            if (!watched.get(child)?.isScanned) requestScan(child);
         }
     }
 }
