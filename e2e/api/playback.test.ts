@@ -70,6 +70,20 @@ describe('choosing what to serve', () => {
         expect(await bytesOf(part)).toEqual((await readFile(inShare('small.mp4'))).subarray(1000, 2000));
     });
 
+    test("an MP3's sound can be had without the tag before it", async () => {
+        const { soundUrl } = await askPlayback(stack, '/small.mp3');
+        const sound = await bytesOf(fetch(new URL(soundUrl!, stack.url)));
+        expect(sound.toString('hex', 0, 2)).toBe('fffb');
+        expect(sound).toEqual((await readFile(inShare('small.mp3'))).subarray(-sound.length));
+        expect(await askPlayback(stack, '/mp3.mp3', { quality: 'low' })).not.toHaveProperty('soundUrl');
+    });
+
+    test('a segment can be read by range', async () => {
+        const hls = await openHls(stack, '/film.avi');
+        const part = await bytesOf(fetch(hls.segments[0]!.url, { headers: { range: 'bytes=188-' } }));
+        expect(part.equals((await hls.read(0)).subarray(188))).toBe(true);
+    });
+
     test("a song's answer carries its tags", async () => {
         const tags = { title: 'Água', artist: 'Band', album: 'First' };
         await generateSong(inShare('tagged.flac'), { seconds: 2, tags, cover: 'blue' });

@@ -33,6 +33,7 @@ export interface MediaFacts {
     /** ffmpeg's name for the family of containers, such as `mov` or `matroska`. */
     demuxer: string;
     isQuickTime: boolean;
+    /** 0 where the header does not say. */
     durationSec: number;
     video?: VideoTrack;
     audio?: AudioTrack;
@@ -145,7 +146,7 @@ export function factsFromReport(json: string): MediaFacts {
     return {
         demuxer,
         isQuickTime: format.tags?.major_brand.trim() === 'qt',
-        durationSec: Math.min(fileEndSec, Math.max(...trackEnds)),
+        durationSec: Math.max(0, Math.min(fileEndSec, Math.max(...trackEnds))),
         video: video && { ...trackOf(video, format.start_time), ...videoOf(video) },
         audio: audio && {
             ...trackOf(audio, format.start_time),

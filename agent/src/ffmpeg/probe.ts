@@ -36,18 +36,28 @@ async function readFacts({ path, realPath }: Located): Promise<MediaFacts> {
     if (facts.video && facts.video.width * facts.video.height > MAX_FRAME_PIXELS) {
         throw new ApiError('too_large', 'This video is larger than 8K. Save it to open it in another app.');
     }
+    return messages.includes('Estimating duration from bitrate') ? { ...facts, durationSec: 0 } : facts;
+}
 
-    if (facts.durationSec <= 0 || messages.includes('Estimating duration from bitrate')) {
-        facts.durationSec = await measureDuration(realPath, facts);
-    }
-    if (facts.durationSec <= 0) throw damagedMedia();
+async function remembered(key: string, find: () => Promise<MediaFacts>): Promise<MediaFacts> {
+    const facts = known.get(key) ?? (await probes.add(find));
+    known.set(key, facts);
     return facts;
 }
 
-/** What is in a song or video. Throws an `ApiError` whose reason is `damaged` or `ffmpeg_missing`. */
-export async function probe(file: Located): Promise<MediaFacts> {
-    const key = versionKey(file);
-    const facts = known.get(key) ?? (await probes.add(() => readFacts(file)));
-    known.set(key, facts);
-    return facts;
+/** What a song's or video's header says. Throws an `ApiError` whose reason is `damaged` or `ffmpeg_missing`. */
+export function probe(file: Located): Promise<MediaFacts> {
+    return remembered(versionKey(file), () => readFacts(file));
+}
+
+/** Like `probe`, but the length is always known, even if that takes reading the whole file. */
+export async function probeWithLength(file: Located): Promise<MediaFacts> {
+    const facts = await probe(file);
+    if (facts.durationSec > 0) return facts;
+    return remembered(`${versionKey(file)} measured`, async () => {
+        const durationSec = await measureDuration(file.realPath, facts);
+        if (durationSec === 0) throw damagedMedia();
+        // Such a header's bit rate is a guess from the first frames too.
+        return { ...facts, durationSec, audio: facts.audio && { ...facts.audio, bitRate: undefined } };
+    });
 }

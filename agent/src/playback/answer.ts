@@ -1,5 +1,6 @@
 import { extensionOf, kindOf, type Playback, type PlaybackQuery } from '@nfa/common';
-import { probe } from '../ffmpeg/probe.ts';
+import type { MediaFacts } from '../ffmpeg/mediaFacts.ts';
+import { probe, probeWithLength } from '../ffmpeg/probe.ts';
 import { isRefusal } from '../ffmpeg/refusals.ts';
 import { versionKey } from '../ffmpeg/versionKey.ts';
 import type { Located, Share } from '../share/share.ts';
@@ -16,6 +17,18 @@ async function songDetails(share: Share, file: Located): Promise<Partial<Playbac
     return { title, artist, album, hasCover };
 }
 
+/** Undefined where ffmpeg is missing. An original that plays as it is never waits for its length to be measured. */
+async function factsFor(file: Located, { quality, accept }: PlaybackQuery): Promise<MediaFacts | undefined> {
+    try {
+        const facts = await probe(file);
+        const playsAsItIs = quality === 'original' && isPlayable(originalOf(file, facts), accept);
+        return playsAsItIs ? facts : await probeWithLength(file);
+    } catch (error) {
+        if (isRefusal(error, 'ffmpeg_missing')) return undefined;
+        throw error;
+    }
+}
+
 /** The version keeps a player's cache from serving an older file. Apple's player goes by the extension. */
 function originalUrl(file: Located, base: string): string {
     return `${base}/original/${versionKey(file)}.${extensionOf(file.path).replace(/\W/g, '') || 'bin'}`;
@@ -25,17 +38,16 @@ function originalUrl(file: Located, base: string): string {
 export async function answerPlayback(
     share: Share,
     converter: Converter,
-    { path, quality, accept, startSec }: PlaybackQuery,
+    query: PlaybackQuery,
     base: string,
 ): Promise<Playback> {
+    const { path, quality, accept, startSec } = query;
     const file = await share.locateFile(path);
-    const [facts, song] = await Promise.all([
-        probe(file).catch((error: Error) => (isRefusal(error, 'ffmpeg_missing') ? undefined : Promise.reject(error))),
-        songDetails(share, file),
-    ]);
+    const [facts, song] = await Promise.all([factsFor(file, query), songDetails(share, file)]);
     const original = facts ? originalOf(file, facts) : await guessOriginal(file);
     const asItIs: Playback = {
         url: originalUrl(file, base),
+        soundUrl: facts?.demuxer === 'mp3' ? `${base}/sound/${versionKey(file)}.mp3` : undefined,
         kind: 'file',
         quality: 'original',
         size: file.stats.size,
@@ -60,6 +72,7 @@ export async function answerPlayback(
     return {
         ...asItIs,
         url: `${folder}/index.m3u8`,
+        soundUrl: undefined,
         kind: 'hls',
         quality: conversion.quality,
         statusUrl: `${folder}/status`,

@@ -46,7 +46,7 @@ export function originalOf({ stats }: Located, facts: MediaFacts): Original {
     if (audio) needs.push(PLAIN_PCM.has(audio.codec) ? ['pcm'] : named(audio.codec));
     // A song's own rate leaves out its cover.
     const bitRate = (video ? undefined : audio?.bitRate) ?? (stats.size * 8) / durationSec;
-    return { needs, isVideo: !!video, bitRate, durationSec };
+    return { needs, isVideo: !!video, bitRate, durationSec: durationSec || undefined };
 }
 
 /** The best that can be told without ffprobe: the container by the name, the rest by the tag reader. */

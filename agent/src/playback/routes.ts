@@ -7,16 +7,17 @@ import {
     streamQualitySchema,
 } from '@nfa/common';
 import { RELAY_HEADERS } from '@nfa/common/server/relayHeaders';
-import { type Request, Router } from 'express';
+import { type Request, type Response, Router } from 'express';
 import { z } from 'zod';
 import type { AgentContext, Feature } from '../feature.ts';
-import { probe } from '../ffmpeg/probe.ts';
+import { probeWithLength } from '../ffmpeg/probe.ts';
 import { sendFile } from '../files/sendFile.ts';
 import type { Located } from '../share/share.ts';
 import { answerPlayback } from './answer.ts';
 import { type Conversion, planConversion, playlistOf } from './conversion.ts';
 import { Converter } from './converter.ts';
 import { ffmpegSegments } from './ffmpegSegments.ts';
+import { leadingTagBytes } from './id3.ts';
 
 const HLS = '/stream/hls/:quality/:version';
 const LONGEST_WAIT_MS = 90_000;
@@ -31,6 +32,18 @@ function statusOf(converter: Converter, conversion: Conversion): ConversionStatu
     return converter.isTooSlow(conversion) ? { state: 'too_slow', message: TOO_SLOW } : { state: 'ok' };
 }
 
+/** Chromium fetches the first segment twice from a server that takes no ranges. */
+function sendSegment(request: Request, response: Response, segment: Buffer): void {
+    const ranges = request.range(segment.length);
+    const range = Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
+    if (range) response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${segment.length}`);
+    const body = range ? segment.subarray(range.start, range.end + 1) : segment;
+    response
+        .type('video/mp2t')
+        .set({ 'Accept-Ranges': 'bytes', 'Cache-Control': 'private, max-age=3600', 'Content-Length': body.length })
+        .end(body);
+}
+
 export function playbackFeature({ share }: AgentContext): Feature {
     const converter = new Converter(ffmpegSegments);
 
@@ -41,7 +54,7 @@ export function playbackFeature({ share }: AgentContext): Feature {
     async function conversionOf(request: Request): Promise<Conversion> {
         const { quality, version } = parseInput(folderSchema, request.params);
         const file = await fileOf(request);
-        const conversion = planConversion(file, await probe(file), quality);
+        const conversion = planConversion(file, await probeWithLength(file), quality);
         if (conversion.key === `${quality}/${version}`) return conversion;
         throw new ApiError('precondition_failed', 'The file has changed. Play it again.');
     }
@@ -53,6 +66,10 @@ export function playbackFeature({ share }: AgentContext): Feature {
             response.set('Cache-Control', 'no-store').json(await answerPlayback(share, converter, query, base));
         })
         .get('/stream/original/:name', async (request, response) => sendFile(request, response, await fileOf(request)))
+        .get('/stream/sound/:name', async (request, response) => {
+            const file = await fileOf(request);
+            await sendFile(request, response, file, await leadingTagBytes(file));
+        })
         .get(`${HLS}/index.m3u8`, async (request, response) => {
             const playlist = Buffer.from(playlistOf(await conversionOf(request)));
             response.type('application/vnd.apple.mpegurl').set('Cache-Control', 'private, no-cache').send(playlist);
@@ -73,16 +90,16 @@ export function playbackFeature({ share }: AgentContext): Feature {
             const segment = await converter
                 .segment(conversion, index, waiting.signal)
                 .finally(() => clearTimeout(deadline));
-            response
-                .type('video/mp2t')
-                .set({ 'Cache-Control': 'private, max-age=3600', 'Content-Length': segment.length })
-                .end(segment);
+            sendSegment(request, response, segment);
         })
         .delete(`${HLS}/:name`, (request, response) => {
             converter.release(`${request.params.quality}/${request.params.version}`);
             response.status(204).end();
         })
-        .delete('/stream/original/:name', (_request, response) => void response.status(204).end());
+        .delete(
+            ['/stream/original/:name', '/stream/sound/:name'],
+            (_request, response) => void response.status(204).end(),
+        );
 
     return { router, close: () => converter.close() };
 }

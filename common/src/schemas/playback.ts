@@ -90,6 +90,8 @@ export const playbackSchema = z.object({
     notConverted: z.enum(['ffmpeg_missing', 'too_slow']).optional(),
     /** With `hls`: where a player that is kept waiting reads a `ConversionStatus`. */
     statusUrl: z.string().optional(),
+    /** With an original MP3: the same sound without its tag. Players read all of a cover before they start. */
+    soundUrl: z.string().optional(),
     durationSec: z.number().optional(),
     /** Of a video's original, as displayed. */
     width: z.int().optional(),
