@@ -1,3 +1,4 @@
+import type { PhotoOrder } from '@nfa/common';
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IndexingNote } from '@/components/files/IndexingNote';
@@ -8,8 +9,14 @@ import { RemoteView } from '@/components/ui/RemoteView';
 import { useDeviceId } from '@/hooks/useDeviceId';
 import { useSetting } from '@/hooks/useSetting';
 import { useTimeline } from '@/hooks/useTimeline';
+import { showToast } from '@/lib/platform/toast';
 import { changeSettings } from '@/lib/services/settings';
 import type { ScreenProps } from '@/navigation/routes';
+
+function sortBy(photoSort: PhotoOrder): void {
+    changeSettings({ photoSort });
+    showToast(`Showing ${photoSort} first`);
+}
 
 export default function PhotosScreen({ navigation }: ScreenProps<'Photos'>): ReactElement {
     const deviceId = useDeviceId();
@@ -27,7 +34,7 @@ export default function PhotosScreen({ navigation }: ScreenProps<'Photos'>): Rea
                         icon="sort"
                         label={`Sort, ${order} first`}
                         disabled={!canAct}
-                        onPress={() => changeSettings({ photoSort: order === 'newest' ? 'oldest' : 'newest' })}
+                        onPress={() => sortBy(order === 'newest' ? 'oldest' : 'newest')}
                     />
                     <IconButton
                         icon="slideshow"

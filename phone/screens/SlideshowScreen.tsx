@@ -62,7 +62,13 @@ export default function SlideshowScreen({ route, navigation }: ScreenProps<'Slid
                         exiting={FadeOut.duration(FADE_MS)}
                         style={StyleSheet.absoluteFill}
                     >
-                        <Image source={shown.uri} alt="" contentFit="contain" cachePolicy="none" style={styles.fill} />
+                        <Image
+                            source={shown.uri}
+                            accessibilityLabel={shown.photo.name}
+                            contentFit="contain"
+                            cachePolicy="none"
+                            style={styles.fill}
+                        />
                     </Animated.View>
                 </Pressable>
             ) : (

@@ -1,10 +1,10 @@
 import type { FileEntry } from '@nfa/common';
-import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ContextMenu } from '@/components/ui/ContextMenu';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import type { RemoteList } from '@/hooks/useRemote';
 import { useTheme } from '@/hooks/useTheme';
@@ -28,7 +28,7 @@ const EntryCell = memo(function EntryCell({ entry, layout, isOffline, onOpen }: 
     const details = layout === 'results' ? entry.path : detailsOf(entry);
     return (
         <ContextMenu
-            label={`${entry.name}, ${entry.isFolder ? 'folder, ' : ''}${details}`}
+            label={`${entry.name}, ${details}${entry.isFolder ? ', folder' : ''}`}
             actions={entryActions(entry, { isOffline })}
             onPress={() => onOpen(entry)}
         >
@@ -55,7 +55,7 @@ export function EntryList({ list, layout, empty, onOpen }: EntryListProps): Reac
     );
     return (
         <View style={styles.fill} onLayout={onLayout}>
-            <FlashList
+            <ScreenList
                 key={layout}
                 testID="entry-list"
                 data={entries}
@@ -64,6 +64,8 @@ export function EntryList({ list, layout, empty, onOpen }: EntryListProps): Reac
                 renderItem={({ item }) => (
                     <EntryCell entry={item} layout={layout} isOffline={isOffline} onOpen={onOpen} />
                 )}
+                // A screenful at once, where by default it is measured two rows at a time.
+                overrideProps={{ initialDrawBatchSize: 12 }}
                 onEndReached={list.loadMore}
                 onEndReachedThreshold={4}
                 ListEmptyComponent={empty}

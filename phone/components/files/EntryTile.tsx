@@ -13,14 +13,14 @@ export function EntryTile({ entry }: { entry: FileEntry }): ReactElement {
                 {entry.name}
             </AppText>
             <AppText variant="caption" tone="muted" centered>
+                {!entry.isFolder && `${formatSize(entry.size)}\n`}
                 {formatDate(entry.modifiedAt)}
-                {!entry.isFolder && `\n${formatSize(entry.size)}`}
             </AppText>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    tile: { alignItems: 'center', paddingHorizontal: 8, paddingVertical: 10 },
+    tile: { alignItems: 'center', paddingHorizontal: 4, paddingVertical: 10 },
     name: { marginTop: 6, width: '100%' },
 });

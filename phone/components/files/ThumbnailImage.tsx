@@ -15,7 +15,7 @@ export interface ThumbnailImageProps {
 }
 
 /** expo-image cancels the request when its view is removed or given another picture. */
-export function ThumbnailImage({ url, fit = 'cover', onLoad, onError }: ThumbnailImageProps): ReactElement | null {
+export function ThumbnailImage({ url, fit = 'cover', onLoad, onError }: ThumbnailImageProps): ReactElement {
     return (
         <Image
             source={{ uri: url, headers: authHeaders() }}

@@ -3,8 +3,12 @@ import { authHeaders } from '@/lib/services/api/client';
 import type { ThumbnailImageProps } from './ThumbnailImage';
 
 /** In a browser expo-image neither cancels a request that carries headers nor frees its bytes. */
-export function ThumbnailImage({ url, fit = 'cover', onLoad, onError }: ThumbnailImageProps): ReactElement | null {
-    const [fetched, setFetched] = useState<{ url: string; objectUrl: string }>();
+export function ThumbnailImage(image: ThumbnailImageProps): ReactElement {
+    return <FetchedImage key={image.url} {...image} />;
+}
+
+function FetchedImage({ url, fit = 'cover', onLoad, onError }: ThumbnailImageProps): ReactElement | null {
+    const [source, setSource] = useState<string>();
     const fail = useEffectEvent(() => onError?.());
 
     useEffect(() => {
@@ -17,20 +21,17 @@ export function ThumbnailImage({ url, fit = 'cover', onLoad, onError }: Thumbnai
             const picture = await response.blob();
             signal.throwIfAborted();
             const objectUrl = URL.createObjectURL(picture);
-            signal.addEventListener('abort', () => {
-                URL.revokeObjectURL(objectUrl);
-                setFetched(undefined);
-            });
-            setFetched({ url, objectUrl });
+            signal.addEventListener('abort', () => URL.revokeObjectURL(objectUrl));
+            setSource(objectUrl);
         };
         load().catch(() => signal.aborted || fail());
         return () => gone.abort();
     }, [url]);
 
-    if (fetched?.url !== url) return null;
+    if (!source) return null;
     return (
         <img
-            src={fetched.objectUrl}
+            src={source}
             alt=""
             draggable={false}
             onLoad={onLoad}

@@ -5,7 +5,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useTheme } from '@/hooks/useTheme';
 import { formatCount } from '@/lib/format';
-import { daysOfMonth, formatDay, formatWallClock, monthOf } from '@/lib/services/photos/calendar';
+import { daysOfMonth, formatWallClock, monthOf } from '@/lib/services/photos/calendar';
 import type { CalendarProps } from './CalendarStrip';
 
 const DAY_WIDTH = 48;
@@ -40,7 +40,7 @@ export function DayStrip({ timeline, day: chosenDay, onPick }: CalendarProps): R
                 return (
                     <Touchable
                         key={index}
-                        aria-label={`${formatDay(day)}, ${formatCount(count, 'photo')}${isChosen ? ', shown' : ''}`}
+                        aria-label={`${formatWallClock(day, 'ddd D MMMM YYYY')}, ${formatCount(count, 'photo')}${isChosen ? ', shown' : ''}`}
                         disabled={count === 0}
                         onPress={() => onPick(day)}
                         style={styles.day}

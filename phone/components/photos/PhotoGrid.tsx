@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from '@/components/ui/Divider';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
@@ -6,6 +6,7 @@ import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { gridColumns } from '@/lib/gridColumns';
 import { GridLayout } from '@/lib/services/photos/gridLayout';
 import type { Timeline } from '@/lib/services/photos/timeline';
+import { prefetch } from '@/lib/services/remote/resources';
 import { CalendarStrip } from './CalendarStrip';
 import { PhotoGridRow, TILE_GAP } from './PhotoGridRow';
 import { useGridScroll } from './useGridScroll';
@@ -30,11 +31,20 @@ export function PhotoGrid({ timeline, reload, onDayChange }: PhotoGridProps): Re
     const day = topRow?.group.day;
     useEffect(() => onDayChange(day), [day, onDayChange]);
 
+    const goToDay = useCallback(
+        (picked: string) => {
+            const slot = timeline.slotAt(timeline.groupNear(picked)?.start ?? 0);
+            if (slot) prefetch(slot.batch);
+            jumpTo(picked);
+        },
+        [timeline, jumpTo],
+    );
+
     const top = topRow?.offset ?? 0;
     const lastDayHeight = layout.height - layout.offsetOf(timeline.groups.at(-1)?.day ?? '');
     return (
         <>
-            {day && <CalendarStrip timeline={timeline} day={day} onPick={jumpTo} />}
+            {day && <CalendarStrip timeline={timeline} day={day} onPick={goToDay} />}
             <Divider />
             <View style={styles.fill} onLayout={onLayout}>
                 {/* FlashList only estimates rows that it has not drawn; this list takes their exact offsets. */}

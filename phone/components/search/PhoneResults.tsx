@@ -1,9 +1,9 @@
 import { foldText, kindOf, type SearchableKind } from '@nfa/common';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { EntryRow } from '@/components/files/EntryRow';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { useOpenEntry } from '@/hooks/useOpenEntry';
 import { entryOfSaved, savedStore } from '@/lib/services/saved/savedFiles';
 
@@ -31,7 +31,7 @@ export function PhoneResults({ query, type }: PhoneResultsProps): ReactElement {
         );
     }
     return (
-        <FlashList
+        <ScreenList
             data={matches}
             renderItem={({ item }) => <EntryRow entry={item} details={item.path} onPress={() => open(item)} />}
             keyboardDismissMode="on-drag"

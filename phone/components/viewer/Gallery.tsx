@@ -2,11 +2,13 @@ import { kindOf, type FileEntry } from '@nfa/common';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { GUTTER } from '@/constants/layout';
 import { useKeys } from '@/hooks/useKeys';
 import { useStack } from '@/hooks/useStack';
 import { GalleryBar } from './GalleryBar';
+import { LiveMotion } from './LiveMotion';
 import { Pager, type Direction, type Pages } from './Pager';
 import { PicturePage } from './PicturePage';
 import { PictureStatus } from './PictureStatus';
@@ -24,6 +26,7 @@ export function Gallery({ previous, current, next, canChange = false, onMove }: 
     const picture = useCurrentPicture(current);
     const [position, setPosition] = useState(0);
     const [hasControls, setHasControls] = useState(true);
+    const [isInMotion, setIsInMotion] = useState(false);
 
     const close = (): void => {
         if (stack.isFocused()) stack.goBack();
@@ -32,6 +35,7 @@ export function Gallery({ previous, current, next, canChange = false, onMove }: 
         const entry = direction === 1 ? next : previous;
         if (!entry) return;
         setPosition(position + direction);
+        setIsInMotion(false);
         onMove?.(entry, direction);
     };
     useKeys({ ArrowLeft: () => step(-1), ArrowRight: () => step(1), Escape: close });
@@ -45,6 +49,9 @@ export function Gallery({ previous, current, next, canChange = false, onMove }: 
                 isWanted={entry === current ? picture.screen.uri !== undefined : isSettled}
                 originalUri={entry === current ? picture.original.uri : undefined}
             />
+            {entry === current && isInMotion && entry.liveVideoPath && (
+                <LiveMotion photo={entry} path={entry.liveVideoPath} onEnd={() => setIsInMotion(false)} />
+            )}
         </>
     );
 
@@ -89,6 +96,15 @@ export function Gallery({ previous, current, next, canChange = false, onMove }: 
             </View>
             <View style={[styles.foot, { bottom: bottom + GUTTER }]}>
                 <PictureStatus entry={current} picture={picture} />
+                {hasControls && current.liveVideoPath && (
+                    <Button
+                        kind="tonal"
+                        icon={isInMotion ? 'pause' : 'livePhoto'}
+                        label="Live"
+                        onPress={() => setIsInMotion(!isInMotion)}
+                        style={styles.live}
+                    />
+                )}
             </View>
             {hasControls && <GalleryBar entry={current} picture={picture} canChange={canChange} onClose={close} />}
         </View>
@@ -107,4 +123,5 @@ const styles = StyleSheet.create({
     previous: { position: 'absolute', left: 12 },
     next: { position: 'absolute', right: 12 },
     foot: { position: 'absolute', left: GUTTER, right: GUTTER, gap: 12, pointerEvents: 'box-none' },
+    live: { alignSelf: 'center' },
 });

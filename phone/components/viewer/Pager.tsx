@@ -17,6 +17,7 @@ import { useZoom } from './useZoom';
 const PAGE_GAP = 24;
 /** A drag is judged by where its speed would carry it in this time. */
 const COAST_SEC = 0.2;
+const DECIDING_DRAG = 4;
 const CLOSING_DRAG = 160;
 const END_RESISTANCE = 0.3;
 const SLIDE = { duration: 260, easing: Easing.out(Easing.cubic) };
@@ -45,12 +46,17 @@ export function Pager({ pages, renderPage, onStep, onTap, onZoomIn, onClose }: P
     const { position, previous, current, next } = pages;
     const [frame, onLayout] = useMeasuredSize();
     const aspectRatio = current.width && current.height ? current.width / current.height : undefined;
-    const { values, pinch, doubleTap, moveBy, coast, reset } = useZoom({ frame, aspectRatio, onZoomIn, onClose });
+    const { values, pinch, doubleTap, moveBy, coast, letGo, reset } = useZoom({
+        frame,
+        aspectRatio,
+        onZoomIn,
+        onClose,
+    });
     const { scale, y } = values;
     const stride = frame.width + PAGE_GAP;
     const [first, last] = [position - (previous ? 1 : 0), position + (next ? 1 : 0)];
     const shownPosition = useSharedValue(position);
-    const drag = useSharedValue<'page' | 'close' | 'move' | 'pinch'>('page');
+    const drag = useSharedValue<'undecided' | 'page' | 'close' | 'move' | 'pinch'>('undecided');
 
     const arrive = useEffectEvent(() => {
         reset();
@@ -61,16 +67,19 @@ export function Pager({ pages, renderPage, onStep, onTap, onZoomIn, onClose }: P
     const pan = usePanGesture({
         testID: 'viewer-pan',
         averageTouches: true,
-        onActivate: ({ velocityX, velocityY }) => {
+        onActivate: () => {
             'worklet';
-            if (scale.get() > 1) drag.set('move');
-            else drag.set(velocityY > Math.abs(velocityX) ? 'close' : 'page');
+            drag.set(scale.get() > 1 ? 'move' : 'undecided');
         },
-        onUpdate: ({ changeX, changeY, numberOfPointers }) => {
+        onUpdate: ({ changeX, changeY, translationX, translationY, numberOfPointers }) => {
             'worklet';
             if (numberOfPointers > 1 && drag.get() !== 'pinch') {
                 drag.set('pinch');
                 shownPosition.set(withTiming(position, SLIDE));
+            }
+            if (drag.get() === 'undecided') {
+                if (Math.hypot(translationX, translationY) < DECIDING_DRAG) return;
+                drag.set(translationY > Math.abs(translationX) ? 'close' : 'page');
             }
             if (drag.get() === 'close') y.set(y.get() + changeY);
             else if (drag.get() !== 'page') moveBy(changeX, changeY);
@@ -91,7 +100,7 @@ export function Pager({ pages, renderPage, onStep, onTap, onZoomIn, onClose }: P
                 if (isStep) scheduleOnRN(onStep, direction);
             } else if (drag.get() === 'close' && !canceled && translationY + velocityY * COAST_SEC > CLOSING_DRAG) {
                 scheduleOnRN(onClose);
-            } else if (scale.get() === 1) y.set(withTiming(0));
+            } else letGo();
         },
     });
     const tap = useTapGesture({

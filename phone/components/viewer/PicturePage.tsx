@@ -30,9 +30,17 @@ export function PicturePage({ entry, isWanted, originalUri }: PicturePageProps):
     return (
         <>
             {!isSharp && <ThumbnailImage url={thumbnailUrl(entry)} fit="contain" />}
-            {screenUri && <Image {...LAYER} accessible source={screenUri} alt={entry.name} onLoad={noteSharp} />}
+            {screenUri && (
+                <Image {...LAYER} accessible source={screenUri} accessibilityLabel={entry.name} onLoad={noteSharp} />
+            )}
             {originalUri && (
-                <Image {...LAYER} accessible source={originalUri} alt={`${entry.name}, original`} onLoad={noteSharp} />
+                <Image
+                    {...LAYER}
+                    accessible
+                    source={originalUri}
+                    accessibilityLabel={`${entry.name}, original`}
+                    onLoad={noteSharp}
+                />
             )}
         </>
     );

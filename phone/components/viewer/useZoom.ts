@@ -21,6 +21,7 @@ interface Zoom {
     doubleTap: TapGesture;
     moveBy: (changeX: number, changeY: number) => void;
     coast: (velocityX: number, velocityY: number) => void;
+    letGo: () => void;
     reset: () => void;
 }
 
@@ -51,6 +52,11 @@ export function useZoom({ frame: { width, height }, aspectRatio, onZoomIn, onClo
         y.set(withTiming(clamp(toY, -slackY, slackY)));
         if (toScale > 1) scheduleOnRN(onZoomIn);
     };
+    const letGo = (): void => {
+        'worklet';
+        if (scale.get() < CLOSING_SCALE) scheduleOnRN(onClose);
+        else settle(Math.max(1, scale.get()), x.get(), y.get());
+    };
 
     const pinch = usePinchGesture({
         testID: 'viewer-pinch',
@@ -63,11 +69,7 @@ export function useZoom({ frame: { width, height }, aspectRatio, onZoomIn, onClo
             y.set(y.get() * growth + (focalY - height / 2) * (1 - growth));
             scale.set(toScale);
         },
-        onDeactivate: () => {
-            'worklet';
-            if (scale.get() < CLOSING_SCALE) scheduleOnRN(onClose);
-            else settle(Math.max(1, scale.get()), x.get(), y.get());
-        },
+        onDeactivate: letGo,
     });
     const doubleTap = useTapGesture({
         testID: 'viewer-double-tap',
@@ -85,6 +87,7 @@ export function useZoom({ frame: { width, height }, aspectRatio, onZoomIn, onClo
         values: { scale, x, y },
         pinch,
         doubleTap,
+        letGo,
         moveBy: (changeX, changeY) => {
             'worklet';
             const [slackX, slackY] = slackAt(scale.get());

@@ -29,6 +29,8 @@ export class AnswerCache {
     }
 
     async read<Body>(name: string): Promise<Answer<Body>[]> {
+        // A first visit need not wait for the disk before it asks the device.
+        if (this.#index?.every(([other]) => other !== name)) return [];
         return (await records.read<Answer<Body>[]>(this.#keyOf(name)).catch(() => undefined)) ?? [];
     }
 

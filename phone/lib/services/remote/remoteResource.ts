@@ -146,9 +146,10 @@ export class RemoteResource<Body> {
         });
         const etag = response.headers.etag as string | undefined;
         // The system's own HTTP cache may turn a 304 into the 200 that it holds.
-        return known && knownTag && (response.status === 304 || etag === knownTag)
-            ? known
-            : { url, body: response.data, etag };
+        if (known && knownTag && (response.status === 304 || etag === knownTag)) return known;
+        // A proxy's own page, such as a notice of maintenance, must not take the cached list's place.
+        if (typeof response.data !== 'object') throw Failure.ofOutage('gateway_down');
+        return { url, body: response.data, etag };
     }
 
     #show(answers: readonly Answer<Body>[], failure: Failure | null): void {

@@ -6,6 +6,7 @@ import { AnswerCache } from './answerCache';
 import { RemoteResource } from './remoteResource';
 
 const RESOURCES_IN_MEMORY = 100;
+const HEAD_START_MS = 1_000;
 
 type UserCounts = Map<RemoteResource<unknown>, number>;
 
@@ -62,6 +63,11 @@ export function watch(resource: RemoteResource<unknown>): () => void {
     return () => {
         if (count(watchers, resource, -1) === 0) resource.stop();
     };
+}
+
+/** Starts loading what a screen is about to watch, so that the request does not wait for the drawing. */
+export function prefetch(endpoint: Endpoint): void {
+    setTimeout(watch(resourceAt(endpoint)), HEAD_START_MS);
 }
 
 /** Call after a change. Lists that are not on screen refresh when they come back. */

@@ -1,0 +1,1 @@
+export { FlashList as ScreenList } from '@shopify/flash-list';
