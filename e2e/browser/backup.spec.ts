@@ -5,7 +5,11 @@ import { someBytes, storedFiles } from '../support/uploads.ts';
 import { expect, expectAccessible, test } from './fixtures.ts';
 import type { WebApp } from './webApp.ts';
 
-const CAMERA = { 'a.jpg': someBytes(300_000, 'a'), 'b é #1.jpg': someBytes(2000, 'b'), 'raw/c.dng': someBytes(9e6, 'c') };
+const CAMERA = {
+    'a.jpg': someBytes(300_000, 'a'),
+    'b é #1.jpg': someBytes(2000, 'b'),
+    'raw/c.dng': someBytes(9e6, 'c'),
+};
 const STORED = ['a.jpg', 'b é #1.jpg', 'c.dng'];
 
 let camera: string;
@@ -30,7 +34,11 @@ async function switchBackupOn(app: WebApp) {
     await pick(app, 'Add a folder', camera);
 }
 
-test('Acceptance 8: three photos stay queued on mobile data, are done on Wi-Fi, and a rerun uploads nothing', async ({ app, page, stack }) => {
+test('Acceptance 8: three photos stay queued on mobile data, are done on Wi-Fi, and a rerun uploads nothing', async ({
+    app,
+    page,
+    stack,
+}) => {
     const target = join(stack.share, 'Photos/Backup');
     await app.setNetwork('cellular');
     await app.openDevice(stack, 'Settings');
@@ -63,7 +71,10 @@ test('Acceptance 8: three photos stay queued on mobile data, are done on Wi-Fi, 
     expect(mediaRequests).toEqual([]);
 });
 
-test('a laptop that cannot tell its network offers "Send now", and a check resends what the device lost', async ({ app, stack }) => {
+test('a laptop that cannot tell its network offers "Send now", and a check resends what the device lost', async ({
+    app,
+    stack,
+}) => {
     await app.setNetwork('unknown');
     await app.openDevice(stack, 'Settings');
     await switchBackupOn(app);
@@ -79,7 +90,11 @@ test('a laptop that cannot tell its network offers "Send now", and a check resen
     await expect.poll(() => storedFiles(join(stack.share, 'Photos/Backup'))).toEqual(STORED);
 });
 
-test('picked photos go to the chosen folder, a cancelled one does not, and a repeat is skipped', async ({ app, page, stack }) => {
+test('picked photos go to the chosen folder, a cancelled one does not, and a repeat is skipped', async ({
+    app,
+    page,
+    stack,
+}) => {
     await writeTree(stack.share, { 'Trip/a.jpg': 'another photo' });
     await app.setNetwork('cellular');
     await app.openDevice(stack, 'Settings');

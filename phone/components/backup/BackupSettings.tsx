@@ -12,10 +12,11 @@ import { formatCount } from '@/lib/format';
 import { notifications } from '@/lib/platform/notifications';
 import type { BackupChoices } from '@/lib/services/backup/backupConfig';
 
-const WIFI_NOTE = Platform.select({
-    ios: 'Wi-Fi only holds back uploads too. The app cannot tell another phone’s hotspot from Wi-Fi, so switch backup off before you join one.',
-    default: 'Wi-Fi only holds back uploads too. Wi-Fi that is marked as metered counts as mobile data.',
-});
+const WIFI_NOTE = `“Wi-Fi only” also applies to uploads. ${
+    Platform.OS === 'ios'
+        ? 'iOS reports another phone’s hotspot as Wi-Fi, so switch backup off before you join one.'
+        : 'Wi-Fi that is marked as metered counts as mobile data.'
+}`;
 
 export function BackupSettings({ backup, ensureAccess }: SendingProps): ReactElement {
     const { enabled, albumIds, targetFolder, wifiOnly } = useStore(backup.store, ({ config }) => config);

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { CheckRow } from '@/components/ui/CheckRow';
 import { FailureView } from '@/components/ui/FailureView';
@@ -52,7 +52,7 @@ export function AlbumSheet({ initialIds, confirmLabel, onConfirm, onClose }: Alb
 
     return (
         <Sheet title="Albums" isOpen onClose={onClose} footer={footer}>
-            <ScrollView>
+            <ScrollView contentContainerStyle={styles.rows}>
                 <CheckRow
                     icon="photos"
                     label="All photos"
@@ -78,3 +78,7 @@ export function AlbumSheet({ initialIds, confirmLabel, onConfirm, onClose }: Alb
         </Sheet>
     );
 }
+
+const styles = StyleSheet.create({
+    rows: { marginTop: -StyleSheet.hairlineWidth },
+});

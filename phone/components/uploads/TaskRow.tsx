@@ -15,6 +15,7 @@ import { photoLibrary } from '@/lib/platform/photoLibrary';
 import { WAIT_MESSAGES, type WaitReason } from '@/lib/services/transfers/waitReason';
 import type { UploadLane } from '@/lib/services/uploads/uploadLane';
 import { isFinished, type UploadTask } from '@/lib/services/uploads/uploadTask';
+import { describeSent } from './queueWording';
 
 interface TaskRowProps {
     lane: UploadLane;
@@ -22,10 +23,8 @@ interface TaskRowProps {
     canCancel: boolean;
 }
 
-function detailsOf(
-    { state, size, progress, note, error }: UploadTask,
-    waitReason: WaitReason | null,
-): string | undefined {
+function detailsOf(task: UploadTask, waitReason: WaitReason | null): string | undefined {
+    const { state, size, note, error } = task;
     switch (state) {
         case 'queued':
             return joinDetails(
@@ -33,7 +32,7 @@ function detailsOf(
                 waitReason ? WAIT_MESSAGES[waitReason] : (note ?? (error && `Will try again: ${error}`)),
             );
         case 'uploading':
-            return joinDetails('Uploading', note ?? `${Math.floor(progress * 100)} % of ${formatSize(size)}`);
+            return joinDetails('Uploading', describeSent(task));
         case 'done':
             return joinDetails('Done', formatSize(size), note);
         case 'skipped':

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { ScreenList } from '@/components/ui/ScreenList';
 import type { UploadLane } from '@/lib/services/uploads/uploadLane';
 import { TaskRow } from './TaskRow';
 
@@ -20,7 +20,7 @@ export function TaskRows({ lane, canCancel, header, empty }: TaskRowsProps): Rea
     useStore(lane.tasks.store, ({ counts }) => counts);
     const ids = lane.tasks.firstIds(limit);
     return (
-        <FlashList
+        <ScreenList
             data={ids}
             keyExtractor={(id) => id}
             renderItem={({ item }) => <TaskRow lane={lane} id={item} canCancel={canCancel} />}

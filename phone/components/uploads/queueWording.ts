@@ -1,10 +1,10 @@
 import type { Action } from '@/components/ui/Button';
 import type { IconName } from '@/constants/icons';
-import { formatNumber, joinDetails } from '@/lib/format';
+import { formatNumber, formatSize, joinDetails } from '@/lib/format';
 import type { WaitReason } from '@/lib/services/transfers/waitReason';
 import type { QueueSummary } from '@/lib/services/uploads/queueSummary';
 import type { UploadLane } from '@/lib/services/uploads/uploadLane';
-import { UPLOAD_STATES } from '@/lib/services/uploads/uploadTask';
+import { UPLOAD_STATES, type UploadTask } from '@/lib/services/uploads/uploadTask';
 
 export const WAITS: Record<WaitReason, { icon: IconName; advice: string }> = {
     wifi: { icon: 'wifi', advice: 'Sending starts by itself on Wi-Fi.' },
@@ -27,4 +27,8 @@ export function remedyFor(reason: WaitReason, lane: UploadLane): Action | undefi
 /** `2 uploading • 40 queued • 7 done`. */
 export function describeCounts(counts: QueueSummary['counts']): string {
     return joinDetails(...UPLOAD_STATES.map((state) => counts[state] > 0 && `${formatNumber(counts[state])} ${state}`));
+}
+
+export function describeSent({ note, progress, size }: UploadTask): string {
+    return note ?? `${Math.floor(progress * 100)} % of ${formatSize(size)}`;
 }

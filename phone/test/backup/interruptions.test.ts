@@ -121,6 +121,11 @@ test.each([
     ['mobile data with no limit', link('cellular', false), 'Waiting for Wi-Fi, 1 photo'],
     ['a VPN over mobile data', link('vpn', true), 'Waiting for Wi-Fi, 1 photo'],
     ['metered Wi-Fi', link('wifi', true), 'Waiting for Wi-Fi, 1 photo'],
+    [
+        'an iPhone’s hotspot',
+        { ...link('wifi', false), details: { ipAddress: '172.20.10.2', subnet: '255.255.255.240' } },
+        'Waiting for Wi-Fi, 1 photo',
+    ],
     ['a link of unknown kind', link('other', false), 'Cannot tell if this is Wi-Fi, 1 photo'],
 ])('U15: on %s nothing is read or sent', async (_name, network, line) => {
     addShot({ name: 'a.jpg', bytes: 'photo', isInCloud: true });

@@ -62,7 +62,7 @@ function write(relativePath: string, bytes: Bytes) {
 const announce = () => listeners.forEach((listener) => listener({ hasIncrementalChanges: false }));
 
 /** Returns the asset's id. */
-export function addShot(shot: Shot) {
+export function addShot(shot: Shot, { isAnnounced = true } = {}) {
     clock += 1000;
     const collection = mediaTypeOf(shot) === MediaType.VIDEO ? 'video' : 'images';
     const id = isIos
@@ -70,7 +70,7 @@ export function addShot(shot: Shot) {
         : `content://media/external/${collection}/media/${clock}`;
     const file = write(`${clock}/${shot.name}`, shot.bytes);
     shots.set(id, { creationTime: clock, albums: ['Camera'], ...shot, id, path: file, modificationTime: clock });
-    announce();
+    if (isAnnounced) announce();
     return id;
 }
 
@@ -149,7 +149,7 @@ export class Asset {
             if (shot.edited) file = write(`${shot.modificationTime}/FullSizeRender.jpg`, shot.edited);
             if (shot.isSlowMotion) file = write(`tmp/slowMoVideo-${randomUUID()}.mov`, randomUUID());
         }
-        return pathToFileURL(file).href;
+        return pathToFileURL(file).href + (isIos && mediaTypeOf(shot) === MediaType.VIDEO ? '#YnBsaXN0MDA' : '');
     }
     async getIsInCloud() {
         onlyOnIos('getIsInCloud');

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import http from 'node:http';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
+import { Platform } from 'react-native';
 
 const FILE_PREFIX = 'ReactNativeBlobUtil-file://';
 const BOUNDARY = 'ReactNativeBlobUtil-boundary';
@@ -43,7 +44,10 @@ function encode(body) {
         bytes: Buffer.concat([...parts, `--${BOUNDARY}--\r\n`].map((part) => Buffer.from(part))),
         size: bytesOf(body.find(({ filename }) => filename).data).length,
         fields: Object.fromEntries(body.filter(({ filename }) => !filename).map(({ name, data }) => [name, data])),
-        headers: { 'Content-Type': `multipart/form-data; boundary=${BOUNDARY}` },
+        headers: {
+            'Content-Type': `multipart/form-data; boundary=${BOUNDARY}`,
+            ...(Platform.OS === 'ios' && { Expect: '100-continue' }),
+        },
     };
 }
 

@@ -5,6 +5,8 @@ import type { BackupConfig } from './backupConfig';
 
 export interface BackupState {
     config: BackupConfig;
+    /** A scan is due or running, so the library may hold photos that the numbers do not count yet. */
+    isLooking: boolean;
     /** As the last scan found it. Null before the first, when the numbers below mean nothing yet. */
     access: LibraryAccess | null;
     /** Photos and videos in the chosen albums. */
@@ -44,8 +46,9 @@ export function describeProgress({ backedUp, total }: BackupState): string {
 export function statusOf(state: BackupState, queue: QueueSummary): BackupStatus {
     const { config, access, total, backedUp, problem } = state;
     if (!config.enabled) return { phase: 'off', line: 'Backup is off' };
+    const isUnsure = (access === null && !problem) || (state.isLooking && countLeft(queue) === 0);
+    if (isUnsure) return { phase: 'looking', line: 'Looking for new photos…' };
     if (problem && total === 0) return { phase: 'blocked', line: 'Backup could not run' };
-    if (access === null) return { phase: 'looking', line: 'Looking for new photos…' };
     if (!canRead(access)) return { phase: 'blocked', line: 'No access to your photos' };
     if (total === 0) return { phase: 'empty', line: 'No photos to back up' };
     const wait = describeWait(queue);

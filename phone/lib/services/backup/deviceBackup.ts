@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { notifications } from '@/lib/platform/notifications';
-import { photoLibrary } from '@/lib/platform/photoLibrary';
+import { photoLibrary, type LibraryAsset } from '@/lib/platform/photoLibrary';
 import { Failure } from '../api/failure';
+import { onceUnlessItFails } from '../onceUnlessItFails';
 import type { RecordTable } from '../storage/recordTable';
 import type { Delivery } from '../uploads/assetSender';
 import { UploadLane } from '../uploads/uploadLane';
@@ -32,8 +33,17 @@ export class DeviceBackup {
     readonly store: StoreApi<BackupState>;
     readonly lane: UploadLane;
     readonly #context: BackupContext;
-    readonly #rescans = new Rescans(() => this.#scan());
-    #opening: Promise<Ledger> | undefined;
+    readonly #rescans = new Rescans(
+        () => this.#scan(),
+        (isLooking) => {
+            this.store.setState({ isLooking });
+            this.#isResultDue = true;
+            this.#concludeIfAtRest();
+        },
+    );
+    readonly #openLedger = onceUnlessItFails(
+        async () => (this.#ledger = await openLedger(this.#context.accountId, this.config.deviceId)),
+    );
     #ledger: Ledger | undefined;
     #comparison: Comparison = { unsent: new Map(), missingIds: new Set() };
     #newlySent = 0;
@@ -42,7 +52,7 @@ export class DeviceBackup {
     constructor(deviceId: string, context: BackupContext) {
         this.#context = context;
         const config = { ...defaultConfig(deviceId), ...context.configs.get(deviceId) };
-        this.store = createStore<BackupState>(() => ({ ...NOT_SCANNED, config }));
+        this.store = createStore<BackupState>(() => ({ ...NOT_SCANNED, config, isLooking: false }));
         this.lane = new UploadLane(context.queue, {
             deviceId,
             priority: 0,
@@ -99,15 +109,6 @@ export class DeviceBackup {
         this.store.setState({ config });
     }
 
-    async #openLedger(): Promise<Ledger> {
-        try {
-            return (this.#ledger = await (this.#opening ??= openLedger(this.#context.accountId, this.config.deviceId)));
-        } catch (error) {
-            this.#opening = undefined;
-            throw error;
-        }
-    }
-
     async #scan(): Promise<void> {
         const { enabled, albumIds } = this.config;
         try {
@@ -139,12 +140,9 @@ export class DeviceBackup {
         this.#comparison = comparison;
         this.store.setState({ ...found, ...this.#countsOf(found.total) });
         this.lane.remove(this.lane.tasks.all().filter(isOutdated));
-        const tasks = Array.from(comparison.unsent.values(), (asset) =>
-            newUploadTask(`backup:${deviceId}:${asset.id}`, deviceId, asset, targetFolder),
-        );
-        this.lane.add(tasks.filter(({ id }) => !this.lane.tasks.get(id)).sort((a, b) => b.createdAt - a.createdAt));
-        this.#isResultDue = true;
-        this.#concludeIfAtRest();
+        const idOf = (asset: LibraryAsset): string => `backup:${deviceId}:${asset.id}`;
+        const added = [...comparison.unsent.values()].filter((asset) => !this.lane.tasks.get(idOf(asset)));
+        this.lane.add(added.map((asset) => newUploadTask(idOf(asset), deviceId, asset, targetFolder)));
     }
 
     #isRecorded({ localAssetId, modifiedAt }: UploadTask): boolean {

@@ -7,26 +7,25 @@ const LONGEST_REST_MS = 30_000;
 /** Runs a scan on request and when the library changes, and never two at once. */
 export class Rescans {
     readonly #scan: () => Promise<void>;
+    readonly #onLooking: (isLooking: boolean) => void;
     #last: Promise<void> = Promise.resolve();
     #next: Promise<void> | undefined;
     #restsUntil = 0;
     #timer: ReturnType<typeof setTimeout> | undefined;
     #stopWatching: (() => void) | undefined;
 
-    /** `scan` never rejects. */
-    constructor(scan: () => Promise<void>) {
+    /** `scan` never rejects. `onLooking` hears when a scan falls due, and when none is due or running any more. */
+    constructor(scan: () => Promise<void>, onLooking: (isLooking: boolean) => void) {
         this.#scan = scan;
+        this.#onLooking = onLooking;
     }
 
     /** Resolves after a scan that began no earlier than this call. */
     request(): Promise<void> {
-        return (this.#next ??= this.#last =
-            this.#last.then(async () => {
-                this.#next = undefined;
-                const startedAt = Date.now();
-                await this.#scan();
-                this.#restsUntil = Date.now() + Math.min((Date.now() - startedAt) * REST_FACTOR, LONGEST_REST_MS);
-            }));
+        this.#clearTimer();
+        this.#onLooking(true);
+        this.#next ??= this.#last.then(() => this.#run());
+        return (this.#last = this.#next);
     }
 
     followLibrary(isWanted: boolean): void {
@@ -34,15 +33,28 @@ export class Rescans {
             this.#stopWatching ??= photoLibrary.watch(() => this.#requestAfterRest());
             return;
         }
-        clearTimeout(this.#timer);
+        this.#clearTimer();
         this.#stopWatching?.();
         this.#stopWatching = undefined;
     }
 
+    async #run(): Promise<void> {
+        this.#next = undefined;
+        const startedAt = Date.now();
+        await this.#scan();
+        this.#restsUntil = Date.now() + Math.min((Date.now() - startedAt) * REST_FACTOR, LONGEST_REST_MS);
+        if (this.#next === undefined && this.#timer === undefined) this.#onLooking(false);
+    }
+
     #requestAfterRest(): void {
         const restMs = this.#restsUntil - Date.now();
+        if (restMs <= 0) return void this.request();
+        this.#onLooking(true);
+        this.#timer ??= setTimeout(() => void this.request(), Math.min(restMs, LONGEST_REST_MS));
+    }
+
+    #clearTimer(): void {
         clearTimeout(this.#timer);
-        if (restMs > 0) this.#timer = setTimeout(() => void this.request(), restMs);
-        else void this.request();
+        this.#timer = undefined;
     }
 }

@@ -1,3 +1,4 @@
+import { onceUnlessItFails } from '../onceUnlessItFails';
 import { whileSignedIn } from '../session';
 import { BackupEngine } from './backupEngine';
 
@@ -10,13 +11,9 @@ export async function backupEngine(): Promise<BackupEngine | null> {
 
 export function startBackup(): void {
     whileSignedIn((account, signedOut) => {
-        let opening: Promise<BackupEngine> | undefined;
-        openEngine = () => {
-            opening ??= BackupEngine.open(account.id, signedOut);
-            opening.catch(() => (opening = undefined));
-            return opening;
-        };
+        openEngine = onceUnlessItFails(() => BackupEngine.open(account.id, signedOut));
         signedOut.addEventListener('abort', () => (openEngine = undefined));
-        void openEngine();
+        // The screens and the background task ask again, and show a failure.
+        openEngine().catch(() => undefined);
     });
 }

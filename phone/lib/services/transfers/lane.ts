@@ -84,6 +84,11 @@ export class Lane<Task extends QueuedTask> {
         if (this.has(task.id)) return;
         const entry: Entry<Task> = { task, attempts, order: task.order ?? 0, arrival: this.#arrivals++ };
         this.#entries.set(task.id, entry);
+        // Leave to use mobile data was given for the tasks that were waiting then, not for an album added after.
+        if (this.isRuleWaived && connectionStore.getState().network === 'metered') {
+            this.isRuleWaived = false;
+            this.stopIfForbidden();
+        }
         this.#makeReady(entry);
     }
 

@@ -50,7 +50,8 @@ export class TransferQueue<Task extends QueuedTask> {
 
     /** Sets the Wi-Fi rule aside for one lane, until it is empty or the network changes. */
     sendNow(key: LaneKey): void {
-        this.#laneOf(key).isRuleWaived = true;
+        const lane = this.#laneOf(key);
+        lane.isRuleWaived ||= lane.waitReason !== null;
         this.#advanceSoon();
     }
 

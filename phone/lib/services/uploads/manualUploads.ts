@@ -6,6 +6,8 @@ import type { UploadQueue } from './uploadQueue';
 import { isFinished, isUnderWay, newUploadTask, type UploadTask } from './uploadTask';
 
 const AHEAD_OF_BACKUP = 1;
+/** How many finished uploads are still listed after a restart. */
+const HISTORY = 200;
 
 function forgetPicked({ localAssetId }: UploadTask): void {
     // A copy that stays behind costs only room.
@@ -44,6 +46,7 @@ export class ManualUploads {
         });
         const stored = table.values().filter((task) => task.deviceId === deviceId);
         this.lane.add(stored.map((task) => (isUnderWay(task) ? { ...task, state: 'queued' } : task)));
+        this.lane.remove(stored.filter(isFinished).slice(0, -HISTORY));
     }
 
     /** Resolves once the tasks would survive the app being killed. */

@@ -22,6 +22,11 @@ export class TaskList {
         return [...this.#tasks.values()];
     }
 
+    first(state: UploadState): UploadTask | undefined {
+        const [id] = this.#ids[state];
+        return id === undefined ? undefined : this.#tasks.get(id);
+    }
+
     /** Those that need the user first, finished ones last. */
     firstIds(limit: number): string[] {
         const ids: string[] = [];

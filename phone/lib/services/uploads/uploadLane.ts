@@ -1,9 +1,11 @@
 import { baseName } from '@nfa/common';
 import { photoLibrary } from '@/lib/platform/photoLibrary';
+import { refreshWatched } from '../remote/resources';
 import type { LaneKey, TaskStatus } from '../transfers/lane';
 import type { Transfer } from '../transfers/transfer';
 import type { Delivery } from './assetSender';
 import type { PlacementRules } from './placement';
+import { countLeft } from './queueSummary';
 import { discardStaged } from './sendFile';
 import { TaskList } from './taskList';
 import type { UploadJob, UploadQueue } from './uploadQueue';
@@ -14,7 +16,7 @@ export interface LanePolicy extends Required<LaneKey> {
     rulesFor(task: UploadTask): PlacementRules;
     /** The task is not done until this resolves. */
     onDelivered?(task: UploadTask, delivery: Delivery): Promise<void>;
-    /** A task was added, or changed its state. */
+    /** A task changed its state or used an attempt. */
     onChange?(task: UploadTask): void;
     onRemove?(task: UploadTask): void;
 }
@@ -50,7 +52,7 @@ export class UploadLane {
     /** Newest first. A task that failed or finished earlier is only listed. */
     add(tasks: UploadTask[]): void {
         const { deviceId, priority } = this.#policy;
-        this.tasks.put(tasks);
+        this.tasks.put([...tasks].sort((a, b) => b.createdAt - a.createdAt));
         for (const { id, createdAt, attempts } of tasks.filter(isUnderWay)) {
             this.#queue.jobs.add({ id, deviceId, priority, order: -createdAt, owner: this.#owner }, attempts);
         }
@@ -116,7 +118,7 @@ export class UploadLane {
             priority: this.#policy.priority,
             task,
             transfer,
-            hashes: (job.hashes ??= new Map()),
+            hashes: (job.hashes ??= new Map<string, string>()),
             // A stopped attempt must not touch the task, which may by now be a newer one of the same id.
             report: (changes) => void (transfer.signal.aborted || this.#change(job.id, changes)),
         });
@@ -129,5 +131,6 @@ export class UploadLane {
         const outcome =
             state === 'done' ? outcomeOf(this.tasks.get(id) as UploadTask, delivery) : { state, note: undefined };
         this.#change(id, { ...outcome, attempts, error });
+        if (countLeft(this.tasks.store.getState()) === 0) void refreshWatched();
     }
 }
