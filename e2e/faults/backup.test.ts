@@ -8,10 +8,12 @@ import { expect, onTestFinished, test } from 'vitest';
 import { makeAsset } from '../nodePhone/assets.ts';
 import type { Asset } from '../nodePhone/messages.ts';
 import { startCuttableLink, type CuttableLink } from '../support/cuttableLink.ts';
+import { IS_FULL_RUN } from '../support/fullRun.ts';
 import { storedFiles } from '../support/uploads.ts';
-import { IS_FULL_RUN, sha256OfFile, startBackupRig } from './backupRig.ts';
+import { sha256OfFile, startBackupRig } from './backupRig.ts';
 
 const [ASSETS, FAULTS] = IS_FULL_RUN ? [500, 200] : [50, 16];
+const BACKLOG = 12;
 
 const shots = fc.record({
     // Few names, as when a camera's counter wraps.
@@ -99,17 +101,26 @@ test(`${ASSETS} assets arrive once and intact through ${FAULTS} faults`, { timeo
     // Stands for a user who keeps opening the app, which spares the test the queue's long waits.
     const runs = setInterval(() => phone.startRun(), 500);
     onTestFinished(() => clearInterval(runs));
+
+    /** However busy the machine is, only a standstill counts as failure. */
+    async function untilBackedUp(count: number): Promise<void> {
+        const backedUp = () => phone.report?.backedUp ?? 0;
+        while (backedUp() < count)
+            await expect.poll(backedUp, { timeout: 90_000, interval: 5 }).toBeGreaterThan(backedUp());
+    }
     let struckMidway = 0;
     for (const [index, [moment, delayMs]] of moments.entries()) {
-        // The library grows throughout, so that every fault meets uploads under way.
+        // Faults keep pace with the backup and the library stays ahead of it, so that they meet uploads all the way.
+        const due = Math.floor(((ASSETS - BACKLOG) * (index + 1)) / FAULTS);
+        await untilBackedUp(index === 0 ? 0 : due);
         const underWay = once(proxy, moment);
-        await phone.setLibrary(assets.slice(0, ASSETS * (0.2 + (0.8 * (index + 1)) / FAULTS)));
+        await phone.setLibrary(assets.slice(0, due + BACKLOG));
         if (await Promise.race([underWay, sleep(10_000)])) struckMidway++;
         await sleep(delayMs);
         await rounds[index]!();
     }
-    await phone.setLibrary(assets);
-    await expect.poll(() => phone.report, { timeout: 180_000 }).toMatchObject({ phase: 'complete', backedUp: ASSETS });
+    await untilBackedUp(ASSETS);
+    await phone.untilComplete();
 
     console.log(
         `${struckMidway} of ${FAULTS} faults met an upload; ${Math.round(proxy.mediaBytes / 1e6)} MB were sent`,

@@ -7,8 +7,6 @@ import { NodePhone } from '../nodePhone/nodePhone.ts';
 import { startStack, type Part, type StackOptions } from '../support/stack.ts';
 import { UploadProxy } from './uploadProxy.ts';
 
-export const IS_FULL_RUN = Boolean(process.env.NFA_FULL_TESTS);
-
 export async function sha256OfFile(path: string): Promise<string> {
     const hash = createHash('sha256');
     await pipeline(createReadStream(path), hash);

@@ -4,8 +4,7 @@ import type { UploadParts } from './parts.ts';
 import { forEachAtOnce } from './slowWork.ts';
 import type { Content } from './storedHashes.ts';
 
-/** More would make a spinning disk seek instead of read. */
-const FILES_AT_ONCE = 3;
+const FILES_AT_ONCE = 16;
 
 interface Question extends Content {
     storedAt: string | null;
@@ -18,6 +17,8 @@ export async function checkUploads(
 ): Promise<UploadCheckResult> {
     const { staging, listings, hashes } = parts;
     const folder = await staging.nearestFolder(targetFolder);
+    // Otherwise a disk that is full of abandoned uploads would keep the app from ever starting another.
+    await staging.sweepDiskOf(folder);
     const listing = folder.path === targetFolder ? await listings.current(folder.realPath) : undefined;
     const questions = files.map((file): Question => ({
         ...file,

@@ -44,10 +44,7 @@ export async function publish(parts: UploadParts, staged: StagedFile, fields: Up
     const { share, catalog, listings, hashes } = parts;
     const sha256 = await verify(staged, fields.sha256);
     const folder = await folderMaking.add(() => share.ensureFolder(fields.targetFolder));
-    // Asked once before syncing too, so that a refusal costs the disk nothing.
-    const namesake =
-        (await listings.takeName(folder.realPath, fields.name)) ??
-        (await moveIn(parts, staged, folder, { ...fields, sha256 }));
+    const namesake = await moveIn(parts, staged, folder, { ...fields, sha256 });
 
     const path = joinPath(folder.path, namesake ?? fields.name);
     if (namesake !== undefined && !(await hashes.holds(path, { size: staged.size, sha256 }))) {

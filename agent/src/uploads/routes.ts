@@ -1,5 +1,4 @@
 import { LIMITS, parseInput, uploadCheckSchema } from '@nfa/common';
-import { createLog } from '@nfa/common/server/log';
 import { json, Router } from 'express';
 import type { AgentContext, Feature } from '../feature.ts';
 import { checkUploads } from './check.ts';
@@ -12,8 +11,6 @@ import { asPreferred } from './slowWork.ts';
 import { Staging } from './staging.ts';
 import { StoredHashes } from './storedHashes.ts';
 
-const log = createLog('uploads');
-
 export async function uploadsFeature({ share, catalog, dataDir }: AgentContext): Promise<Feature> {
     const records = await UploadRecords.open(dataDir);
     const parts: UploadParts = {
@@ -24,7 +21,7 @@ export async function uploadsFeature({ share, catalog, dataDir }: AgentContext):
         listings: new Listings(share),
         hashes: new StoredHashes(share, records),
     };
-    await parts.staging.sweep(share.root).catch((error: unknown) => log.warn('Abandoned uploads stay for now', error));
+    await parts.staging.sweep(share.root);
 
     const router = Router();
     router.post('/upload', async (request, response) => {

@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
-import { constants, createReadStream, type Stats } from 'node:fs';
+import { createReadStream, createWriteStream, type Stats } from 'node:fs';
 import { open, rm, stat } from 'node:fs/promises';
+import type { Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { MIB } from '@nfa/common';
 import { stampOf } from '../share/stamp.ts';
 
@@ -8,6 +10,26 @@ export async function sha256OfFile(realPath: string): Promise<string> {
     const hash = createHash('sha256');
     for await (const chunk of createReadStream(realPath, { highWaterMark: MIB / 4 })) hash.update(chunk as Buffer);
     return hash.digest('hex');
+}
+
+/** A plain pipeline would drop the bytes that wait to be written when the source breaks off. */
+async function writeAll(
+    source: AsyncIterable<Buffer>,
+    file: Writable,
+    onChunk: (chunk: Buffer) => void,
+): Promise<void> {
+    let breakOff: Error | undefined;
+    await pipeline(async function* () {
+        try {
+            for await (const chunk of source) {
+                onChunk(chunk);
+                yield chunk;
+            }
+        } catch (error) {
+            breakOff = error as Error;
+        }
+    }, file);
+    if (breakOff) throw breakOff;
 }
 
 /** The bytes of one upload, under a hidden name. They are hashed as they arrive, so verifying takes no time. */
@@ -19,7 +41,7 @@ export class StagedFile {
     readonly #runningHash = createHash('sha256');
     /** The state of the file that the running hash covers. A restart, a failed write or an outsider breaks the match. */
     #hashedStamp: string | undefined;
-    #reread: { stamp: string; sha256: string } | undefined;
+    #digest: { stamp: string; sha256: string } | undefined;
 
     constructor(path: string, stats: Stats) {
         this.path = path;
@@ -30,33 +52,35 @@ export class StagedFile {
 
     /** Keeps what was written, also when the source breaks off. */
     async append(source: AsyncIterable<Buffer>): Promise<void> {
-        await using file = await open(this.path, constants.O_WRONLY | constants.O_APPEND);
-        const before = await file.stat();
-        const isInStep = stampOf(before) === this.#hashedStamp;
+        const before = await stat(this.path);
+        const hash = stampOf(before) === this.#hashedStamp ? this.#runningHash : undefined;
         this.#hashedStamp = undefined;
-        let written = before.size;
+        let received = before.size;
+        const file = createWriteStream(this.path, { flags: 'r+', start: before.size, highWaterMark: MIB });
         try {
-            for await (const chunk of source) {
-                await file.appendFile(chunk);
-                this.size = written += chunk.length;
+            await writeAll(source, file, (chunk) => {
+                hash?.update(chunk);
+                this.size = received += chunk.length;
                 this.writtenAt = Date.now();
-                if (isInStep) this.#runningHash.update(chunk);
-            }
+            });
         } finally {
-            const after = await file.stat();
+            const after = await stat(this.path);
             this.size = after.size;
-            if (isInStep && after.size === written) this.#hashedStamp = stampOf(after);
+            if (hash && after.size === received) this.#hashedStamp = stampOf(after);
         }
     }
 
     async sha256(): Promise<string> {
         const stamp = stampOf(await stat(this.path));
-        if (stamp === this.#hashedStamp) return this.#runningHash.copy().digest('hex');
-        if (this.#reread?.stamp !== stamp) this.#reread = { stamp, sha256: await sha256OfFile(this.path) };
-        return this.#reread.sha256;
+        if (this.#digest?.stamp !== stamp) {
+            const isInStep = stamp === this.#hashedStamp;
+            const sha256 = isInStep ? this.#runningHash.copy().digest('hex') : await sha256OfFile(this.path);
+            this.#digest = { stamp, sha256 };
+        }
+        return this.#digest.sha256;
     }
 
-    /** Dates the file and forces it to the disk. */
+    /** Dates a file that was just verified, and forces it to the disk. */
     async seal(modifiedAt: Date): Promise<void> {
         await using file = await open(this.path, 'r+');
         // Some FAT and network mounts let only their owner set times, which is no reason to refuse a photo.
@@ -68,5 +92,7 @@ export class StagedFile {
             await rm(this.path, { force: true });
             throw error;
         }
+        // Should its name be taken, the next try need not read it again.
+        if (this.#digest) this.#digest.stamp = stampOf(await file.stat());
     }
 }

@@ -2,12 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { access, constants, mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { baseName, newNameSchema, parentPath, parseInput, ROOT_PATH, sharePathSchema } from '@nfa/common';
+import { createLog } from '@nfa/common/server/log';
 import { moveWithoutOverwrite } from '../files/moveWithoutOverwrite.ts';
 import { undefinedIfMissing } from '../share/fileErrors.ts';
 import { assertNotHidden, OWN_FOLDER } from '../share/hiddenNames.ts';
 import type { Located, Share } from '../share/share.ts';
 import { Room } from './room.ts';
 import { StagedFile } from './stagedFile.ts';
+
+const log = createLog('uploads');
 
 const HOUR_MS = 3_600_000;
 /** Long enough for a phone to come back to Wi-Fi after a trip. */
@@ -95,11 +98,20 @@ export class Staging {
         await rm(path, { force: true });
     }
 
+    async sweepDiskOf({ realPath, stats }: Located): Promise<void> {
+        await this.sweep(await this.#topOfDisk(realPath, stats.dev));
+    }
+
     /** Removes abandoned files. No timer calls this, since that would wake the disk of an idle device. */
     async sweep(realFolder: string): Promise<void> {
         if (Date.now() - (this.#sweptAt.get(realFolder) ?? 0) < HOUR_MS) return;
         this.#sweptAt.set(realFolder, Date.now());
-        const folder = stagingFolderIn(realFolder);
+        await this.#removeAbandoned(stagingFolderIn(realFolder)).catch((error: unknown) =>
+            log.warn('Abandoned uploads stay for now', error),
+        );
+    }
+
+    async #removeAbandoned(folder: string): Promise<void> {
         const names = (await readdir(folder).catch(undefinedIfMissing)) ?? [];
         for (const name of names.filter((one) => OWN_NAME.test(one))) {
             const path = join(folder, name);

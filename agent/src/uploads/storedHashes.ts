@@ -1,10 +1,12 @@
+import { createHash } from 'node:crypto';
 import type { Stats } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { KIB } from '@nfa/common';
 import { createLog } from '@nfa/common/server/log';
 import { systemCodeOf } from '@nfa/common/server/systemErrors';
 import { LRUCache } from 'lru-cache';
+import PQueue from 'p-queue';
 import type { SizedFile } from '../catalog/queries/search.ts';
 import { undefinedIfMissing } from '../share/fileErrors.ts';
 import type { Share } from '../share/share.ts';
@@ -31,6 +33,8 @@ export class StoredHashes {
     readonly #share: Share;
     readonly #records: UploadRecords;
     readonly #recent = new LRUCache<string, string>({ maxSize: MOST_IN_MEMORY, sizeCalculation: () => 1 });
+    // More at once would make a spinning disk seek instead of read.
+    readonly #reading = new PQueue({ concurrency: 3 });
     readonly #hashing = new SharedWork<FileHash | undefined>();
 
     constructor(share: Share, records: UploadRecords) {
@@ -69,12 +73,20 @@ export class StoredHashes {
             .catch((error: unknown) => log.warn('A hash was not recorded, so its file will be read again', error));
     }
 
+    async #read(realPath: string, { size }: Stats): Promise<string> {
+        if (size < WORTH_RECORDING_BYTES)
+            return createHash('sha256')
+                .update(await readFile(realPath))
+                .digest('hex');
+        return this.#reading.add(() => sha256OfFile(realPath), { priority: -size });
+    }
+
     #hash(realPath: string, stats: Stats): Promise<FileHash | undefined> {
         const stamp = stampOf(stats);
         return this.#hashing.join(stamp + realPath, async () => {
             const known = stats.size >= WORTH_RECORDING_BYTES && (await this.#records.hash(realPath, stamp));
             if (known) return known;
-            const hash = { sha256: await sha256OfFile(realPath), isSynced: false };
+            const hash = { sha256: await this.#read(realPath, stats), isSynced: false };
             if (stampOf(await stat(realPath)) !== stamp) return undefined;
             await this.record(realPath, stats, hash);
             return hash;
