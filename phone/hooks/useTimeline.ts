@@ -39,7 +39,7 @@ export function usePhotoAt(slot: PhotoSlot): Remote<Photo> & { batch: readonly P
     const batch = page?.entries ?? [];
     const data = photoIn(batch, slot);
     // Asking for the counts again either mends the layout or puts the outage on screen.
-    const isAmiss = status.error !== null || (page !== undefined && !data);
+    const isAmiss = Boolean(status.error?.outage) || (page !== undefined && !data);
     useEffect(() => {
         if (isAmiss) revalidateWatched();
     }, [isAmiss]);

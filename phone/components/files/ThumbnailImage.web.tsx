@@ -15,6 +15,8 @@ function FetchedImage({ url, fit = 'cover', onLoad, onError }: ThumbnailImagePro
         const gone = new AbortController();
         const { signal } = gone;
         const load = async (): Promise<void> => {
+            // Starting a screenful of requests takes as long as a frame, so the rows are painted first.
+            await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
             // Lists go first where they share the browser's few connections with pictures.
             const response = await fetch(url, { headers: authHeaders(), priority: 'low', signal });
             if (!response.ok) throw new Error(response.statusText);

@@ -46,7 +46,7 @@ export function Gallery({ previous, current, next, canChange = false, onMove }: 
         <>
             <PicturePage
                 entry={entry}
-                isWanted={entry === current ? picture.screen.uri !== undefined : isSettled}
+                isWanted={entry === current ? !picture.screen.failure : isSettled}
                 originalUri={entry === current ? picture.original.uri : undefined}
             />
             {entry === current && isInMotion && entry.liveVideoPath && (
