@@ -31,7 +31,7 @@ test('Acceptance 2: an unsupported model gets a message that names the other app
     await expect(app.text('Home NAS')).toBeVisible();
 });
 
-test('Devices follows the device going and coming back, and its menu works from the keyboard', async ({
+test('Devices follows the device going and coming back, and its menu opens by long press or key', async ({
     page,
     app,
     stack,
@@ -43,6 +43,13 @@ test('Devices follows the device going and coming back, and its menu works from 
     await expect(app.text(/^Offline • Last seen/)).toBeVisible();
     await stack.agent.start();
     await expect(app.text('Online')).toBeVisible();
+
+    await app.button(/^Home NAS/).hover();
+    await page.mouse.down();
+    await expect(page.getByRole('menu')).toBeVisible();
+    await page.mouse.up();
+    await expect(page.getByRole('menuitem')).toHaveCount(4);
+    await page.keyboard.press('Escape');
 
     await app.button(/^Home NAS/).press('ContextMenu');
     await expect(page.getByRole('menuitem', { name: 'Backup' })).toBeFocused();

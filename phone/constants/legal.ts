@@ -20,7 +20,7 @@ export const LEGAL_TEXTS: Record<LegalText, [heading: string, body: string][]> =
         ],
         [
             'What this phone keeps',
-            'Your sign-in, your settings, recent lists and thumbnails, a cache of what you opened or played, the files that you saved, and a record of what has been backed up. Signing out erases the sign-in and leaves the rest for your return. Removing the app, or clearing the site data in a browser, erases the rest.',
+            'Your sign-in, your settings, recent lists and thumbnails, a cache of what you opened or played, the files that you saved, and a record of what has been backed up. Signing out erases the sign-in and leaves the rest for your return. Removing the app, or clearing the site data in a browser, erases the rest. The phone’s own system backup may hold a copy.',
         ],
         [
             'Permissions',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DeviceList } from '@/components/devices/DeviceList';
+import { SavedShortcut } from '@/components/devices/SavedShortcut';
 import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -61,6 +62,7 @@ export default function DevicesScreen({ route, navigation }: ScreenProps<'Device
                     )
                 }
             </RemoteView>
+            {!devices.isLoading && !devices.data?.length && <SavedShortcut />}
             <MiniPlayer />
         </>
     );

@@ -61,10 +61,14 @@ test('a wrong id or admin password is explained, and an id links however it is s
     expect(await screen.findByRole('button', { name: /^Home NAS, .+ • Firmware \d.*, Online/ })).toBeVisible();
 });
 
-test('unlinking asks first', async () => {
+test('unlinking asks first, and leaves saved files within reach', async () => {
     const account = await register(stack.url);
     await linkDevice(stack.url, account, stack.deviceId, stack.adminPassword);
-    await launchApp({ signedInTo: { ...stack, account } });
+    await openDevice({ ...stack, account });
+    await chooseFromMenu(/^notes.txt/, 'Save offline');
+    await goToTab('Saved');
+    await screen.findByText(/^1 file/);
+    await press('Devices');
     await chooseFromMenu('Options for Home NAS', 'Unlink');
     expect(await answerDialog('Cancel')).toContain('Its files stay on it');
     expect(await listDevices(stack.url, account)).toHaveLength(1);
@@ -72,6 +76,9 @@ test('unlinking asks first', async () => {
     await chooseFromMenu('Options for Home NAS', 'Unlink');
     await answerDialog('Unlink');
     expect(await screen.findByText('No devices linked yet')).toBeVisible();
+    await press('Saved files');
+    await press(/^notes.txt/);
+    expect(await screen.findByText('hello')).toBeVisible();
 });
 
 test('a device that has gone shows when it was last seen', async () => {

@@ -39,7 +39,7 @@ export function Banner({ message, detail, tone = 'info', icon, action, style }: 
                 ) : null}
             </View>
             {action && (
-                <Touchable onPress={action.onPress} style={styles.action}>
+                <Touchable onPress={action.onPress} disabled={action.isBusy} style={styles.action}>
                     <AppText variant="detail" weight="semibold" tone={look.link} centered>
                         {action.label}
                     </AppText>

@@ -12,6 +12,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface Action {
     label: string;
     onPress: () => void;
+    isBusy?: boolean;
 }
 
 type ButtonProps = Omit<TouchableProps, 'children'> & {

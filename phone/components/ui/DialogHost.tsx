@@ -1,6 +1,6 @@
 import { splitExtension } from '@nfa/common';
-import { useEffect, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '@/hooks/useAccount';
 import { useTheme } from '@/hooks/useTheme';
@@ -20,6 +20,7 @@ function Dialog({ request, close }: OpenDialog): ReactElement {
         start: 0,
         end: text.length - splitExtension(text).extension.length,
     });
+    const input = useRef<ComponentRef<typeof TextInput>>(null);
     const [error, setError] = useState<string>();
     const [submission, setSubmission] = useState<AbortController>();
 
@@ -37,6 +38,7 @@ function Dialog({ request, close }: OpenDialog): ReactElement {
         } catch (failure) {
             setError(Failure.from(failure).message);
             setSubmission(undefined);
+            input.current?.focus();
         }
     };
 
@@ -50,6 +52,7 @@ function Dialog({ request, close }: OpenDialog): ReactElement {
                     {request.message ? <AppText tone="muted">{request.message}</AppText> : null}
                     {field && (
                         <TextField
+                            ref={input}
                             testID="dialog-field"
                             autoFocus
                             selection={selection}

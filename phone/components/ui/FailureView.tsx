@@ -12,10 +12,11 @@ const OUTAGE_ADVICE: Record<Outage, string> = {
 interface FailureViewProps {
     failure: Failure;
     onRetry: () => void;
+    isRetrying?: boolean;
 }
 
-export function FailureView({ failure: { outage, message }, onRetry }: FailureViewProps): ReactElement {
-    const action = { label: 'Retry', onPress: onRetry };
+export function FailureView({ failure: { outage, message }, onRetry, isRetrying }: FailureViewProps): ReactElement {
+    const action = { label: 'Retry', onPress: onRetry, isBusy: isRetrying };
     return outage ? (
         <Placeholder icon="offline" title={message} message={OUTAGE_ADVICE[outage]} action={action} />
     ) : (

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { GUTTER, HAIRLINE } from '@/constants/layout';
+import { GUTTER } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 
@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     filled: { borderRadius: 26, overflow: 'hidden' },
     outlined: { borderRadius: 16, borderWidth: 1, overflow: 'hidden' },
     // Each row draws a hairline along its top; this moves the first one out of sight.
-    rows: { marginTop: -HAIRLINE },
+    rows: { marginTop: -1 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/constants/layout';
 import type { Remote } from '@/hooks/useRemote';
@@ -20,8 +20,14 @@ export function RemoteView<Data>({
     children,
 }: RemoteViewProps<Data>): ReactElement {
     const { data, error } = remote;
-    const retry = (): void => void remote.reload();
-    if (data === undefined) return error ? <FailureView failure={error} onRetry={retry} /> : <Loading />;
+    const [isRetrying, setRetrying] = useState(false);
+    const retry = (): void => {
+        setRetrying(true);
+        void remote.reload().finally(() => setRetrying(false));
+    };
+    if (data === undefined) {
+        return error ? <FailureView failure={error} onRetry={retry} isRetrying={isRetrying} /> : <Loading />;
+    }
     return (
         <View style={styles.page}>
             {error && (
@@ -29,7 +35,9 @@ export function RemoteView<Data>({
                     icon={error.outage ? 'offline' : 'error'}
                     message={error.code === 'offline' ? cachedNote : error.message}
                     detail={error.outage && error.code !== 'offline' ? cachedNote : undefined}
-                    action={error.code === 'offline' ? undefined : { label: 'Retry', onPress: retry }}
+                    action={
+                        error.code === 'offline' ? undefined : { label: 'Retry', onPress: retry, isBusy: isRetrying }
+                    }
                     style={styles.banner}
                 />
             )}
