@@ -45,7 +45,6 @@ export const ICONS = {
     sort: ['arrow.up.arrow.down', 'swap-vert'],
     list: ['list.bullet', 'view-list'],
     grid: ['square.grid.2x2', 'grid-view'],
-    calendar: ['calendar', 'calendar-month'],
     slideshow: ['play.rectangle', 'slideshow'],
     timer: ['timer', 'timer'],
 
@@ -56,10 +55,6 @@ export const ICONS = {
     skipBack: ['gobackward.10', 'replay-10'],
     skipForward: ['goforward.10', 'forward-10'],
     replay: ['gobackward', 'replay'],
-    shuffle: ['shuffle', 'shuffle'],
-    repeat: ['repeat', 'repeat'],
-    repeatOne: ['repeat.1', 'repeat-one'],
-    queue: ['music.note.list', 'queue-music'],
     playing: ['waveform', 'graphic-eq'],
     quality: ['slider.horizontal.3', 'tune'],
     fullScreen: ['arrow.up.left.and.arrow.down.right', 'fullscreen'],
@@ -80,7 +75,6 @@ export const ICONS = {
     phone: ['iphone', 'smartphone'],
     status: ['chart.pie.fill', 'pie-chart'],
     settings: ['gearshape.fill', 'settings'],
-    legal: ['hand.raised.fill', 'privacy-tip'],
 } as const satisfies Record<string, Glyphs>;
 
 export type IconName = keyof typeof ICONS;

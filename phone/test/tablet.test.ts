@@ -12,12 +12,16 @@ let stack: Stack;
 beforeAll(async () => (stack = await startStack()));
 afterAll(() => stack.close());
 
+// The picture is hidden from screen readers, and each screen of the stack draws its own.
+const pictures = () => screen.queryAllByTestId('background-picture', { includeHiddenElements: true });
+
 async function chooseBackground(): Promise<string> {
     await launchApp({ signedInTo: stack, size: TABLET });
     await press('Settings');
     willPick({ uri: pathToFileURL(PICTURE).href, width: 1024, height: 1024 });
     await press('Choose picture');
-    return (await screen.findByTestId('background-picture')).props.source[0].uri;
+    await waitFor(() => expect(pictures().length).toBeGreaterThan(0));
+    return pictures()[0].props.source[0].uri;
 }
 
 test.each([
@@ -32,7 +36,7 @@ test.each([
     await press('Settings');
     await screen.findByText('Status');
 
-    expect(screen.queryByTestId('background-picture') !== null).toBe(isShown);
+    expect(pictures().length > 0).toBe(isShown);
     expect(screen.queryByText('Background picture') !== null).toBe(isShown);
 });
 
@@ -42,6 +46,6 @@ test('the background is a copy in the app’s own files, which goes when it is r
     expect(readFileSync(fileURLToPath(uri)).equals(readFileSync(PICTURE))).toBe(true);
 
     await press('Remove picture');
-    expect(screen.queryByTestId('background-picture')).toBeNull();
+    expect(pictures().length).toBe(0);
     await waitFor(() => expect(existsSync(fileURLToPath(uri))).toBe(false));
 });
