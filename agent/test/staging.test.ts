@@ -33,7 +33,7 @@ async function* arriving(pieces: Uint8Array[], breaksOff = false) {
 }
 
 async function stage(staging: Staging, text: string) {
-    const staged = await staging.begin('/', text.length, 'resumable');
+    const staged = await staging.beginUnder(share.root, text.length, 'resumable');
     await staged.append(arriving([Buffer.from(text)]));
     return staged;
 }
@@ -41,7 +41,7 @@ async function stage(staging: Staging, text: string) {
 test('the hash is that of the bytes on the disk, however requests broke off and the agent restarted', async () => {
     const request = fc.record({ pieces: fc.array(fc.uint8Array()), breaksOff: fc.boolean(), restarts: fc.boolean() });
     const holds = fc.asyncProperty(fc.array(request, { maxLength: 4 }), async (requests) => {
-        let staged = await new Staging(share).begin('/', 0, 'resumable');
+        let staged = await new Staging(share).beginUnder(share.root, 0, 'resumable');
         for (const { pieces, breaksOff, restarts } of requests) {
             if (restarts) staged = (await new Staging(share).find(staged.path))!;
             await staged.append(arriving(pieces, breaksOff)).catch(() => undefined);

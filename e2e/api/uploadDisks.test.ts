@@ -89,6 +89,20 @@ describe.runIf(canMount())('on disks of their own (skipped without the right to 
         expect(await hashAt(inShare('Filling/a.mov'))).toBe(sha256(film));
     });
 
+    test('B4: nothing is written where a second disk is usually mounted, also after a restart', async () => {
+        const unmount = mount(inShare('Second'), ...memoryDisk(1));
+        onTestFinished(unmount);
+        const send = () => outcome(multipart('bytes', { targetFolder: '/Second/Backup' }));
+        expect(await send()).toBe('201');
+        unmount();
+        await stack.agent.start();
+
+        expect(await send()).toBe('404 share_unavailable');
+        expect(await readdir(inShare('Second'))).toEqual([]);
+        await stack.request('/folders', { method: 'POST', params: { path: '/Second/Backup' } });
+        expect(await send()).toBe('201');
+    });
+
     test('a bind mount in the share takes uploads, and a read-only one refuses them', async () => {
         const elsewhere = join(stack.tempDir, 'elsewhere');
         await mkdir(elsewhere);

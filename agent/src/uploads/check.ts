@@ -15,10 +15,10 @@ export async function checkUploads(
     parts: UploadParts,
     { targetFolder, files }: UploadCheck,
 ): Promise<UploadCheckResult> {
-    const { staging, listings, hashes } = parts;
-    const folder = await staging.nearestFolder(targetFolder);
+    const { targets, staging, listings, hashes } = parts;
+    const { nearest: folder, stagingHome } = await targets.find(targetFolder);
     // Otherwise a disk that is full of abandoned uploads would keep the app from ever starting another.
-    await staging.sweepDiskOf(folder);
+    await staging.sweep(stagingHome);
     const listing = folder.path === targetFolder ? await listings.current(folder.realPath) : undefined;
     const questions = files.map((file): Question => ({
         ...file,

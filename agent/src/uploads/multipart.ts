@@ -64,8 +64,8 @@ export async function receiveMultipart(parts: UploadParts, request: Request): Pr
     let staged: StagedFile | undefined;
     try {
         await readForm(request, fields, async (bytes) => {
-            const { targetFolder } = parseUploadFields(fields);
-            staged = await parts.staging.begin(targetFolder, Number(request.get('Content-Length') ?? 0), 'single');
+            const target = await parts.targets.find(parseUploadFields(fields).targetFolder);
+            staged = await parts.staging.begin(target, Number(request.get('Content-Length') ?? 0), 'single');
             await staged.append(bytes);
         });
         if (!staged) throw invalidForm('The form has no file');

@@ -41,7 +41,7 @@ export function parseUploadFields(given: Record<string, string | null | undefine
 
 /** The one way by which uploaded bytes get a real name: verify, sync, name without overwriting, sync, index. */
 export async function publish(parts: UploadParts, staged: StagedFile, fields: UploadFields): Promise<Published> {
-    const { share, catalog, listings, hashes } = parts;
+    const { share, catalog, hashes } = parts;
     const sha256 = await verify(staged, fields.sha256);
     const folder = await folderMaking.add(() => share.ensureFolder(fields.targetFolder));
     const namesake = await moveIn(parts, staged, folder, { ...fields, sha256 });

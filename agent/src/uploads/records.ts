@@ -13,6 +13,7 @@ const MIGRATIONS: Migration[] = [
             realPath TEXT PRIMARY KEY, stamp TEXT NOT NULL, sha256 TEXT NOT NULL, isSynced INTEGER NOT NULL
         ) WITHOUT ROWID`,
     ],
+    ['CREATE TABLE mountPoints (realPath TEXT PRIMARY KEY)'],
 ];
 
 /** A tus upload. Its offset is not here: the staged file's size is the only truth about that. */
@@ -90,6 +91,14 @@ export class UploadRecords {
         await this.#database.query('REPLACE INTO hashes VALUES ($realPath, $stamp, $sha256, $isSynced)', {
             bind: { realPath, stamp, ...hash },
         });
+    }
+
+    async mountPoints(): Promise<string[]> {
+        return (await this.#select<{ realPath: string }>('* FROM mountPoints', {})).map(({ realPath }) => realPath);
+    }
+
+    async saveMountPoint(realPath: string): Promise<void> {
+        await this.#database.query('REPLACE INTO mountPoints VALUES ($realPath)', { bind: { realPath } });
     }
 
     close(): Promise<void> {

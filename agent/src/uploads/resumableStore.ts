@@ -44,12 +44,12 @@ export class ResumableStore extends DataStore {
     }
 
     override async create(upload: Upload): Promise<Upload> {
-        const { records, staging } = this.#parts;
+        const { records, targets, staging } = this.#parts;
         const { id, size = 0 } = upload;
         const fields = parseUploadFields(upload.metadata);
         const earlier = await records.resumable(id);
         const kept = earlier && (await staging.find(earlier.stagedPath));
-        const staged = kept ?? (await staging.begin(fields.targetFolder, size, 'resumable'));
+        const staged = kept ?? (await staging.begin(await targets.find(fields.targetFolder), size, 'resumable'));
         if (kept && kept.size < size) await staging.room.claim(kept, size);
         const progress = { stagedPath: staged.path, refusal: earlier?.refusal ?? null, createdMs: Date.now() };
         await records.saveResumable({ id, size, sha256: null, takenAt: null, ...fields, ...progress });

@@ -10,6 +10,7 @@ import { RESUMABLE_ROUTE, resumableHandler } from './resumable.ts';
 import { asPreferred } from './slowWork.ts';
 import { Staging } from './staging.ts';
 import { StoredHashes } from './storedHashes.ts';
+import { Targets } from './targets.ts';
 
 export async function uploadsFeature({ share, catalog, dataDir }: AgentContext): Promise<Feature> {
     const records = await UploadRecords.open(dataDir);
@@ -17,6 +18,7 @@ export async function uploadsFeature({ share, catalog, dataDir }: AgentContext):
         share,
         catalog,
         records,
+        targets: new Targets(share, records, await records.mountPoints()),
         staging: new Staging(share),
         listings: new Listings(share),
         hashes: new StoredHashes(share, records),

@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { access, constants, mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { baseName, newNameSchema, parentPath, parseInput, ROOT_PATH, sharePathSchema } from '@nfa/common';
+import { sharePathSchema } from '@nfa/common';
 import { createLog } from '@nfa/common/server/log';
 import { moveWithoutOverwrite } from '../files/moveWithoutOverwrite.ts';
 import { undefinedIfMissing } from '../share/fileErrors.ts';
-import { assertNotHidden, OWN_FOLDER } from '../share/hiddenNames.ts';
-import type { Located, Share } from '../share/share.ts';
+import { OWN_FOLDER } from '../share/hiddenNames.ts';
+import type { Share } from '../share/share.ts';
 import { Room } from './room.ts';
 import { StagedFile } from './stagedFile.ts';
+import type { Target } from './targets.ts';
 
 const log = createLog('uploads');
 
@@ -34,23 +35,10 @@ export class Staging {
         this.#share = share;
     }
 
-    /** The target folder, or the nearest one above it that exists. Refuses a target that could not be made. */
-    async nearestFolder(targetFolder: string): Promise<Located> {
-        assertNotHidden(targetFolder);
-        await this.#share.assertAvailable();
-        for (let path = targetFolder; path !== ROOT_PATH; path = parentPath(path)) {
-            const folder = await this.#share.locateFolder(path).catch(undefinedIfMissing);
-            if (folder) return folder;
-            parseInput(newNameSchema, baseName(path));
-        }
-        return this.#share.locateFolder(ROOT_PATH);
-    }
-
     /** An empty file with room held for `size` bytes. */
-    async begin(targetFolder: string, size: number, kind: StagedKind): Promise<StagedFile> {
-        const { realPath, stats } = await this.nearestFolder(targetFolder);
-        await access(realPath, constants.W_OK);
-        return this.beginUnder(await this.#topOfDisk(realPath, stats.dev), size, kind);
+    async begin({ nearest, stagingHome }: Target, size: number, kind: StagedKind): Promise<StagedFile> {
+        await access(nearest.realPath, constants.W_OK);
+        return this.beginUnder(stagingHome, size, kind);
     }
 
     async beginUnder(realFolder: string, size: number, kind: StagedKind): Promise<StagedFile> {
@@ -98,10 +86,6 @@ export class Staging {
         await rm(path, { force: true });
     }
 
-    async sweepDiskOf({ realPath, stats }: Located): Promise<void> {
-        await this.sweep(await this.#topOfDisk(realPath, stats.dev));
-    }
-
     /** Removes abandoned files. No timer calls this, since that would wake the disk of an idle device. */
     async sweep(realFolder: string): Promise<void> {
         if (Date.now() - (this.#sweptAt.get(realFolder) ?? 0) < HOUR_MS) return;
@@ -132,13 +116,6 @@ export class Staging {
 
     #newName(extension: StagedKind | 'placeholder'): string {
         return `${this.#run}-${randomUUID()}.${extension}`;
-    }
-
-    async #topOfDisk(realFolder: string, disk: number): Promise<string> {
-        if (realFolder === this.#share.root) return realFolder;
-        const parent = dirname(realFolder);
-        const [stats, refusal] = await Promise.all([stat(parent), access(parent, constants.W_OK).catch(() => true)]);
-        return stats.dev === disk && !refusal ? this.#topOfDisk(parent, disk) : realFolder;
     }
 }
 
