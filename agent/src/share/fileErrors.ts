@@ -27,6 +27,8 @@ export function explainFileError(error: unknown): unknown {
         case 'ENOSPC':
         case 'EDQUOT':
             return new ApiError('device_full', MESSAGES.deviceFull);
+        case 'EFBIG':
+            return new ApiError('too_large', "This file is too large for the device's disk");
         case 'ENAMETOOLONG':
             return new ApiError('invalid', 'This name is too long for the device');
         case 'EILSEQ':
