@@ -37,6 +37,9 @@ export interface Uploader {
     send(request: FileRequest): Promise<FileAnswer>;
 }
 
+/** Longer than the queue's own watchdog ever waits. The default of a minute would cut off a weak link. */
+const NATIVE_TIMEOUT_MS = 300_000;
+
 function bodyOf({ uri, fields }: FileRequest): unknown {
     const bytes = ReactNativeBlobUtil.wrap(plainPathOf(uri));
     if (!fields) return bytes;
@@ -48,7 +51,7 @@ function bodyOf({ uri, fields }: FileRequest): unknown {
 async function sendOnce(request: FileRequest, wifiOnly: boolean): Promise<FileAnswer> {
     const { method, url, headers, signal, onProgress } = request;
     if (signal.aborted) throw new Error('Aborted');
-    const task = ReactNativeBlobUtil.config({ wifiOnly, followRedirect: false })
+    const task = ReactNativeBlobUtil.config({ wifiOnly, followRedirect: false, timeout: NATIVE_TIMEOUT_MS })
         .fetch(method, url, headers, bodyOf(request))
         .uploadProgress((sent, total) => onProgress(sent / total));
     const cancel = (): void => void task.cancel();

@@ -78,6 +78,23 @@ test('U8: one bad file blocks no other, fails after three retries, and is tried 
     );
 });
 
+test('U8: on a link so weak that a photo takes a silent minute to leave the phone, only the first try stalls', async () => {
+    addShot({ name: 'a.jpg', bytes: Buffer.alloc(3e6) });
+    const crawl = holdRequests('halfWay');
+    const phone = await startPhone();
+    stopTimers();
+    await phone.switchOn();
+    await crawl.untilHeld();
+    jest.advanceTimersByTime(15_000);
+    await until(() => expect(phone.tasks()).toMatchObject([{ attempts: 1, error: 'The transfer stalled' }]));
+
+    jest.advanceTimersByTime(2000);
+    await crawl.untilHeld(2);
+    jest.advanceTimersByTime(60_000);
+    crawl.release();
+    await until(() => expect(phone.tasks()).toMatchObject([{ state: 'done', attempts: 1 }]));
+});
+
 test('U13: a full device holds the queue before any bytes travel, says so once, and goes on when there is room', async () => {
     addShot({ name: 'a.jpg', bytes: 'photo' });
     tray.isAllowed = true;
@@ -199,7 +216,7 @@ test('backup goes newest first, and a manual upload goes ahead of it', async () 
     const first = holdRequests('atStart');
     const phone = await startPhone();
     await phone.switchOn({ albumIds: ['Camera'] });
-    await first.untilHeld(4);
+    await first.untilHeld(2);
     await phone.uploads.add((await libraryAssets()).slice(0, 1), home.folder);
     await until(() => expect(phone.uploads.lane.tasks.all()[0].size).toBe(7));
     first.release();

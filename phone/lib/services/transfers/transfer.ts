@@ -39,15 +39,16 @@ export class Transfer {
     /**
      * Runs one request that carries file bytes, under the Wi-Fi rule and the stall watchdog.
      * The request throws a `Failure` for a refusal; any other error means that no answer came.
+     * `graceMs` is how much longer than usual it may be silent.
      */
-    async carry<Result>(request: (carriage: Carriage) => Promise<Result>): Promise<Result> {
+    async carry<Result>(request: (carriage: Carriage) => Promise<Result>, graceMs = 0): Promise<Result> {
         await this.confirmNetwork();
         const controller = new AbortController();
         const stop = (): void => controller.abort();
-        let watchdog: ReturnType<typeof setTimeout> | undefined = setTimeout(stop, REQUEST_TIMEOUT_MS);
+        let watchdog: ReturnType<typeof setTimeout> | undefined = setTimeout(stop, REQUEST_TIMEOUT_MS + graceMs);
         const noteProgress = (): void => {
             clearTimeout(watchdog);
-            watchdog &&= setTimeout(stop, REQUEST_TIMEOUT_MS);
+            watchdog &&= setTimeout(stop, REQUEST_TIMEOUT_MS + graceMs);
         };
         this.signal.addEventListener('abort', stop);
         try {

@@ -1,6 +1,7 @@
+import { MIB } from '@nfa/common';
 import { uploader, type FileRequest } from '@/lib/platform/uploader';
 import { acceptAnswer, authHeaders, urlOf } from '../api/client';
-import type { Transfer } from '../transfers/transfer';
+import type { Carriage, Transfer } from '../transfers/transfer';
 import { Gate } from './gate';
 import type { UploadTask } from './uploadTask';
 
@@ -18,10 +19,12 @@ interface BytesRequest extends Pick<FileRequest, 'method' | 'uri' | 'fields' | '
     size: number;
 }
 
-const FIRST_WIDTH = 4;
-/** How long a request may take: a fixed part, and a speed in bytes a millisecond. */
-const BRISK = { baseMs: 1_000, speed: 300 };
-const SLUGGISH = { baseMs: 3_000, speed: 120 };
+const FIRST_WIDTH = 2;
+const BRISK_MS = 5_000;
+const SLUGGISH_MS = 10_000;
+const LARGEST_SEND_BUFFER = 4 * MIB;
+/** About 130 kbit/s. */
+const WEAKEST_BYTES_PER_MS = 16;
 
 function parseBody(text: string): unknown {
     try {
@@ -31,50 +34,55 @@ function parseBody(text: string): unknown {
     }
 }
 
-/**
- * Sends file bytes, with as many requests side by side as the link carries well. A long link needs many to fill it.
- * On a weak one each would crawl, unseen inside the system's send buffer, and be taken for stalled.
- */
+/** Sends file bytes, with as many requests side by side as the link carries well: a long link needs many to fill it. */
 export class Uplink {
     readonly #gate = new Gate(FIRST_WIDTH);
+    #hasBeenSlow = false;
 
     /** Resolves with the answer's body, and throws a refusal. */
-    send({ deviceId, priority, transfer, report }: Attempt, request: BytesRequest): Promise<unknown> {
-        const { route, size, onProgress, ...content } = request;
-        return this.#gate.pass({ priority, signal: transfer.signal }, () =>
-            transfer.carry(async ({ signal, wifiOnly, noteProgress }) => {
-                const headers = { ...authHeaders(), ...request.headers };
-                const startedAt = Date.now();
-                report({ state: 'uploading', hasSent: true, note: undefined, error: undefined });
-                const answer = await uploader
-                    .send({
-                        ...content,
-                        url: urlOf({ deviceId, route }),
-                        headers,
-                        wifiOnly,
-                        signal,
-                        onProgress: (fraction) => {
-                            noteProgress();
-                            onProgress(fraction);
-                        },
-                    })
-                    .catch((error: unknown) => {
-                        const hasStalled = signal.aborted && !transfer.signal.aborted;
-                        if (hasStalled) this.#gate.width = 1;
-                        throw error;
-                    });
-                const body = parseBody(answer.text);
-                acceptAnswer({ deviceId, headers }, answer.status, body);
-                this.#adapt(size, Date.now() - startedAt);
-                return body;
-            }),
-        );
+    send(attempt: Attempt, request: BytesRequest): Promise<unknown> {
+        const { priority, transfer } = attempt;
+        return this.#gate.pass({ priority, signal: transfer.signal }, () => {
+            // Progress counts bytes as they enter the system's buffer. A weak link empties that in silence.
+            const drainMs = Math.min(request.size, LARGEST_SEND_BUFFER) / WEAKEST_BYTES_PER_MS;
+            return transfer.carry(
+                (carriage) => this.#carry(attempt, request, carriage),
+                this.#hasBeenSlow ? drainMs : 0,
+            );
+        });
     }
 
-    #adapt(size: number, tookMs: number): void {
+    async #carry({ deviceId, transfer, report }: Attempt, request: BytesRequest, carriage: Carriage): Promise<unknown> {
+        const { method, route, uri, fields } = request;
+        const { signal, wifiOnly } = carriage;
+        const headers = { ...authHeaders(), ...request.headers };
+        const onProgress = (fraction: number): void => {
+            carriage.noteProgress();
+            request.onProgress(fraction);
+        };
+        const startedAt = Date.now();
+        report({ state: 'uploading', hasSent: true, note: undefined, error: undefined });
+        try {
+            const url = urlOf({ deviceId, route });
+            const answer = await uploader.send({ method, url, headers, uri, fields, wifiOnly, signal, onProgress });
+            const body = parseBody(answer.text);
+            acceptAnswer({ deviceId, headers }, answer.status, body);
+            this.#adapt(Date.now() - startedAt);
+            return body;
+        } catch (error) {
+            const hasStalled = signal.aborted && !transfer.signal.aborted;
+            if (hasStalled) {
+                this.#hasBeenSlow = true;
+                this.#gate.width = 1;
+            }
+            throw error;
+        }
+    }
+
+    #adapt(tookMs: number): void {
         const { width } = this.#gate;
-        if (tookMs < BRISK.baseMs + size / BRISK.speed)
-            this.#gate.width = Math.min(width + 1, uploader.parallelRequests);
-        if (tookMs > SLUGGISH.baseMs + size / SLUGGISH.speed) this.#gate.width = Math.max(width - 1, 1);
+        if (tookMs < BRISK_MS) this.#gate.width = Math.min(width + 1, uploader.parallelRequests);
+        else this.#hasBeenSlow = true;
+        if (tookMs > SLUGGISH_MS) this.#gate.width = Math.max(width - 1, 1);
     }
 }
