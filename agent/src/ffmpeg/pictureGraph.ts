@@ -22,8 +22,8 @@ export function pictureGraph(video: VideoTrack, { width, height, pixelFormat, ti
     const output = (graph: string): string[] => ['-filter_complex', `${graph}[picture]`, '-map', '[picture]'];
     if (!video.hdr) return { outputArgs: output(scaled + format) };
 
-    // Packed RGB, since haldclut swaps the channels of a planar table.
-    const toneMapped = `${scaled},format=rgb48le[hdr];[hdr][1:0]haldclut,scale=out_color_matrix=bt709${format}`;
+    // Floats are the quickest here, and with planar integers haldclut swaps the channels.
+    const toneMapped = `${scaled},format=gbrpf32le[hdr];[hdr][1:0]haldclut,scale=out_color_matrix=bt709${format}`;
     const size = `${TABLE_SIDE}x${TABLE_SIDE}`;
     return {
         table: {

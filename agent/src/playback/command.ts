@@ -11,6 +11,8 @@ const END_SLACK_SEC = 3;
 const DECODER_LEAD_SEC = 0.2;
 /** These have no index of key frames, so a seek must land far enough back to pass one. */
 const UNINDEXED_LEAD_SEC: Record<string, number> = { mpegts: 11, mpeg: 3, mpegvideo: 3 };
+/** Broadcasts switch between stereo and 5.1. ffmpeg then restarts its filters, which pad from the first sample again. */
+const DROP_REPEATED_SOUND = ['-bsf:a', "noise=amount=0:drop='if(gt(pts+1e6,ld(0)),0*st(0,pts+1e6),1)'"];
 
 function inputFrom({ realPath, facts }: Conversion, timeSec: number): string[] {
     const seekSec = timeSec - (UNINDEXED_LEAD_SEC[facts.demuxer] ?? DECODER_LEAD_SEC);
@@ -64,6 +66,7 @@ function audioOutput(conversion: Conversion, audio: AudioTrack, input: number, f
         ...['-map', `${input}:${audio.index}`, '-af', filters.join()],
         ...['-c:a', 'aac', '-b:a', `${ENCODINGS[quality].audioBitRate}`],
         ...(facts.video ? ['-aac_coder', 'fast'] : []),
+        ...(facts.demuxer === 'mpegts' || audio.codec.endsWith('ac3') ? DROP_REPEATED_SOUND : []),
         // The muxer closes a block of sound once it spans half of this delay.
         ...['-muxdelay', ((2 * AUDIO_BLOCK_SAMPLES - AAC_FRAME_SAMPLES) / sampleRate).toFixed(6)],
         ...['-pes_payload_size', '30000'],

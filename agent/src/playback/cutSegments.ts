@@ -14,8 +14,8 @@ const TABLE_PIDS = [0, 0x1000];
 const FIRST_TRACK_PID = 0x100;
 /** More than a timestamp's rounding, less than a frame. */
 const NUDGE_SEC = 0.001;
-/** A track that is this many segments behind the other is not coming back. */
-const MAX_BACKLOG = 30;
+/** One track piles up while the other pauses, as a screen recording's picture does. This is 20 minutes of sound. */
+const MAX_WAITING_PACKETS = 160_000;
 
 interface Track {
     /** Added to a unit's time to find its segment. */
@@ -77,7 +77,7 @@ export async function* cutSegments(
     for await (const packets of packetsOf(stream)) {
         packets.forEach(sort);
         while (tracks.every(({ reached }) => reached > next)) yield takeNext();
-        if (tracks.some(({ reached }) => reached > next + MAX_BACKLOG)) return;
+        if (unfinished.values().reduce((sum, { length }) => sum + length, 0) > MAX_WAITING_PACKETS) return;
     }
     if (tracks.every(({ reached }) => reached === conversion.segmentCount - 1)) yield takeNext();
 }
