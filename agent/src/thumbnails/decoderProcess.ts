@@ -1,58 +1,64 @@
 import { type ChildProcess, fork } from 'node:child_process';
-import { once } from 'node:events';
 import { workerUrl } from '@nfa/common/server/workers';
-import type { DecodeJob, DecodeReply } from './decode.worker.ts';
 import { type IsWanted, NewestFirst } from './newestFirst.ts';
-import { tooManyPixels } from './pixelLimits.ts';
+import type { ShrinkJob, ShrinkOutcome } from './shrink.ts';
 
 const JOB_TIMEOUT_MS = 90_000;
 
 /**
- * Decodes one picture at a time in a process that exits when the work runs out. That hands its memory back, and a
- * picture that exhausts the device's memory ends only this process.
+ * Decodes pictures in a process that exits when the work runs out. Only that hands a decoder's memory back, and a
+ * picture that crashes its decoder then leaves the agent standing.
  */
 export class DecoderProcess {
-    readonly #turns = new NewestFirst(1);
+    readonly #turns: NewestFirst;
     readonly #lingerMs: number;
+    readonly #sent = new Map<number, PromiseWithResolvers<ShrinkOutcome>>();
+    #lastId = 0;
     #child?: ChildProcess;
-    #deadline?: NodeJS.Timeout;
+    #idle?: NodeJS.Timeout;
 
-    constructor(lingerMs: number) {
+    constructor({ atOnce, lingerMs }: { atOnce: number; lingerMs: number }) {
+        this.#turns = new NewestFirst(atOnce);
         this.#lingerMs = lingerMs;
     }
 
-    decode(job: DecodeJob, isWanted: IsWanted): Promise<Buffer | undefined> {
+    shrink(job: ShrinkJob, isWanted: IsWanted): Promise<ShrinkOutcome> {
         return this.#turns.run(isWanted, () => this.#send(job));
     }
 
-    async #send(job: DecodeJob): Promise<Buffer | undefined> {
-        if (!this.#child?.connected) {
-            this.#child = fork(workerUrl('decode', import.meta.url), { serialization: 'advanced', execArgv: [] });
-        }
-        const answered = new AbortController();
-        this.#stopAfter(JOB_TIMEOUT_MS);
-        try {
-            this.#child.send(job);
-            const [reply] = (await Promise.race([
-                once(this.#child, 'message', answered),
-                once(this.#child, 'exit', answered).then(() => Promise.reject(new Error('The decoder ended early'))),
-            ])) as [DecodeReply];
-            if (reply.hasTooManyPixels) throw tooManyPixels('heldWhole');
-            return reply.thumbnail;
-        } finally {
-            answered.abort();
-            this.#stopAfter(this.#lingerMs);
-        }
-    }
-
     stop(): void {
-        clearTimeout(this.#deadline);
         this.#child?.kill('SIGKILL');
         this.#child = undefined;
+        this.#sent.forEach(({ reject }) => reject(new Error('The picture decoder ended early')));
     }
 
-    #stopAfter(delayMs: number): void {
-        clearTimeout(this.#deadline);
-        this.#deadline = setTimeout(() => this.stop(), delayMs).unref();
+    async #send(job: ShrinkJob): Promise<ShrinkOutcome> {
+        const id = ++this.#lastId;
+        const answer = Promise.withResolvers<ShrinkOutcome>();
+        (this.#child ??= this.#start()).send([id, job]);
+        this.#sent.set(id, answer);
+        clearTimeout(this.#idle);
+        const deadline = setTimeout(() => this.stop(), JOB_TIMEOUT_MS);
+        try {
+            return await answer.promise;
+        } finally {
+            clearTimeout(deadline);
+            this.#sent.delete(id);
+            if (this.#sent.size === 0) this.#idle = setTimeout(() => this.stop(), this.#lingerMs).unref();
+        }
+    }
+
+    #start(): ChildProcess {
+        const child = fork(workerUrl('decode', import.meta.url), {
+            serialization: 'advanced',
+            execArgv: [],
+            // As sharp advises, against the fragmenting of glibc's heap.
+            env: { ...process.env, MALLOC_ARENA_MAX: '2' },
+        });
+        const onEnd = (): void => void (this.#child === child && this.stop());
+        return child
+            .on('message', ([id, outcome]: [number, ShrinkOutcome]) => this.#sent.get(id)?.resolve(outcome))
+            .on('error', onEnd)
+            .on('exit', onEnd);
     }
 }

@@ -1,14 +1,15 @@
 import libheif from 'libheif-js/wasm-bundle.js';
 import type { Dimensions } from '../ffmpeg/dimensions.ts';
 
-export type HeicPart = 'whole' | 'embedded';
-
-export class TooManyPixels extends Error {}
-
 interface Pixels extends Dimensions {
     channels: 3 | 4;
     data: Buffer;
+}
+
+interface HeicImage extends Dimensions {
     colourProfile?: Uint8Array;
+    /** Upright. */
+    decode: () => Pixels;
 }
 
 type Pointer = number;
@@ -81,9 +82,8 @@ function embeddedThumbnail(primary: Pointer, owned: DisposableStack): Pointer | 
     return isSameShape && Math.max(small.width, small.height) >= SMALLEST_USEFUL_SIDE ? handle : undefined;
 }
 
-/** Upright pixels of the main picture or of its embedded thumbnail. Undefined where no usable one is embedded. */
-export function decodeHeic(file: Uint8Array, part: HeicPart, maxPixels: number): Pixels | undefined {
-    using owned = new DisposableStack();
+/** The main picture or its embedded thumbnail, valid until `owned` is disposed. Undefined where none is embedded. */
+export function openHeic(file: Uint8Array, part: 'whole' | 'embedded', owned: DisposableStack): HeicImage | undefined {
     const bytes = allocate(file.length, owned);
     libheif.HEAPU8.set(file, bytes);
     const context = owned.adopt(libheif._heif_context_alloc(), (pointer) => libheif._heif_context_free(pointer));
@@ -93,7 +93,5 @@ export function decodeHeic(file: Uint8Array, part: HeicPart, maxPixels: number):
 
     const handle = part === 'whole' ? primary : embeddedThumbnail(primary, owned);
     if (!handle) return undefined;
-    const { width, height } = sizeOf(handle);
-    if (width * height > maxPixels) throw new TooManyPixels();
-    return { ...pixelsOf(handle, owned), colourProfile: colourProfileOf(primary, owned) };
+    return { ...sizeOf(handle), colourProfile: colourProfileOf(primary, owned), decode: () => pixelsOf(handle, owned) };
 }

@@ -1,52 +1,36 @@
 import { availableParallelism } from 'node:os';
-import type { ThumbnailSize } from '@nfa/common';
+import { ApiError, type ThumbnailSize } from '@nfa/common';
 import { damagedMedia } from '../ffmpeg/refusals.ts';
 import { DecoderProcess } from './decoderProcess.ts';
-import { encodeThumbnail, openPicture, type PictureSource } from './encode.ts';
-import { type IsWanted, NewestFirst } from './newestFirst.ts';
-import { maxPixels, tooManyPixels } from './pixelLimits.ts';
+import type { IsWanted } from './newestFirst.ts';
+import type { Picture, ShrinkOutcome } from './shrink.ts';
 
-/** sharp shares Node's four pool threads with every file read and query, so one always stays free. */
-const PICTURES_AT_ONCE = Math.min(3, availableParallelism());
+/** sharp works on Node's pool of four threads. One more than the cores keeps them busy between jobs. */
+const PICTURES_AT_ONCE = Math.min(4, availableParallelism() + 1);
 
-export interface Picture {
-    source: PictureSource;
-    isHeic: boolean;
+function thumbnailOf(outcome: ShrinkOutcome): Buffer {
+    if (Buffer.isBuffer(outcome)) return outcome;
+    if (outcome.refusal !== 'too_large') throw damagedMedia();
+    throw new ApiError('too_large', `A picture of over ${outcome.megapixelLimit} megapixels has no preview`);
 }
 
-function refuseAsDamaged(): never {
-    throw damagedMedia();
-}
-
-/** Undefined for a picture that would take too much of the agent's own memory. */
-async function renderIfLight(source: PictureSource, size: ThumbnailSize): Promise<Buffer | undefined> {
-    const picture = openPicture(source);
-    const header = await picture.metadata().catch(refuseAsDamaged);
-    const isHeldWhole = header.isProgressive || !['jpeg', 'png'].includes(header.format);
-    const limit = isHeldWhole ? 'heldWhole' : 'streamed';
-    const pixels = header.width * header.height;
-    if (pixels > maxPixels(limit)) throw tooManyPixels(limit);
-    if (header.format === 'heif' || (isHeldWhole && pixels > maxPixels('heldByTheAgent'))) return undefined;
-    return encodeThumbnail(picture, size).catch(refuseAsDamaged);
-}
-
-/** Shrinks still pictures, in three lanes so that a slow decode never holds up the quick ones. */
+/** Shrinks still pictures, in two lanes so that a slow decode never holds up the quick ones. */
 export class PictureRenderer {
-    readonly #inAgent = new NewestFirst(PICTURES_AT_ONCE);
-    readonly #embedded = new DecoderProcess(5000);
-    readonly #heavy = new DecoderProcess(1000);
+    readonly #quick = new DecoderProcess({ atOnce: PICTURES_AT_ONCE, lingerMs: 30_000 });
+    readonly #heavy = new DecoderProcess({ atOnce: 1, lingerMs: 1000 });
 
-    async render({ source, isHeic }: Picture, size: ThumbnailSize, isWanted: IsWanted): Promise<Buffer> {
-        const job = { source, size, maxPixels: maxPixels('heldWhole') };
-        let thumbnail: Buffer | undefined;
-        if (!isHeic) thumbnail = await this.#inAgent.run(isWanted, () => renderIfLight(source, size));
-        else if (size === 'grid') thumbnail = await this.#embedded.decode({ ...job, heic: 'embedded' }, isWanted);
-        thumbnail ??= await this.#heavy.decode({ ...job, heic: isHeic ? 'whole' : undefined }, isWanted);
-        return thumbnail ?? refuseAsDamaged();
+    async render(picture: Picture, size: ThumbnailSize, isWanted: IsWanted): Promise<Buffer> {
+        // The quick lane reads only the thumbnail that a HEIC embeds.
+        if (!picture.isHeic || size === 'grid') {
+            const outcome = await this.#quick.shrink({ ...picture, size, lane: 'quick' }, isWanted);
+            if (Buffer.isBuffer(outcome) || (outcome.refusal !== 'heavy' && !picture.isHeic))
+                return thumbnailOf(outcome);
+        }
+        return thumbnailOf(await this.#heavy.shrink({ ...picture, size, lane: 'heavy' }, isWanted));
     }
 
     close(): void {
-        this.#embedded.stop();
+        this.#quick.stop();
         this.#heavy.stop();
     }
 }

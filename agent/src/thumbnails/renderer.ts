@@ -3,11 +3,10 @@ import { ApiError, kindOf, MIB, type ThumbnailSize } from '@nfa/common';
 import { fileTypeFromBuffer, fileTypeFromFile, type FileTypeResult } from 'file-type';
 import { damagedMedia } from '../ffmpeg/refusals.ts';
 import type { Located } from '../share/share.ts';
-import type { PictureSource } from './encode.ts';
 import { type IsWanted, NewestFirst } from './newestFirst.ts';
 import { PictureRenderer } from './pictures.ts';
 import { readSongTags } from './songTags.ts';
-import { renderVideoFrame } from './videoFrame.ts';
+import { grabFrame } from './videoFrame.ts';
 
 /** Nothing else reaches sharp, which would also draw an SVG along with the files that it names. */
 const PICTURE_TYPES = new Set(['jpg', 'png', 'apng', 'webp', 'gif', 'tif', 'avif', 'heic']);
@@ -24,14 +23,6 @@ function isPicture(type: FileTypeResult | undefined): boolean {
     return PICTURE_TYPES.has(type?.ext ?? '');
 }
 
-async function sourceOf({ realPath, stats }: Located): Promise<PictureSource> {
-    if (stats.size > MAX_PICTURE_BYTES) {
-        throw new ApiError('too_large', `A picture of over ${MAX_PICTURE_BYTES / MIB} MB has no preview`);
-    }
-    // libvips takes brackets at the end of a path for options, and would open the file named without them.
-    return /]\s*$/.test(realPath) ? readFile(realPath) : realPath;
-}
-
 /** Finds a file's picture by what the file holds, whatever it is called. */
 export class ThumbnailRenderer {
     readonly #pictures = new PictureRenderer();
@@ -43,15 +34,16 @@ export class ThumbnailRenderer {
         const type = await fileTypeFromFile(file.realPath);
         const kind = kindOf({ name: file.path });
         if (isPicture(type)) {
-            return this.#pictures.render(
-                { source: await sourceOf(file), isHeic: type?.ext === 'heic' },
-                size,
-                isWanted,
-            );
+            if (file.stats.size > MAX_PICTURE_BYTES) {
+                throw new ApiError('too_large', `A picture of over ${MAX_PICTURE_BYTES / MIB} MB has no preview`);
+            }
+            return this.#pictures.render({ source: file.realPath, isHeic: type?.ext === 'heic' }, size, isWanted);
         }
         if (kind === 'audio') return this.#renderCover(request, isWanted);
         if (kind === 'video' || type?.mime.startsWith('video/')) {
-            return this.#videos.run(isWanted, () => renderVideoFrame(file, size));
+            return this.#videos.run(isWanted, async () =>
+                this.#pictures.render(await grabFrame(file, size), size, isWanted),
+            );
         }
         if (kind === 'photo') throw damagedMedia();
         throw new ApiError('unsupported_type', 'This kind of file has no thumbnail');

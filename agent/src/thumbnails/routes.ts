@@ -2,7 +2,6 @@ import { kindOf, parseInput, thumbnailQuerySchema } from '@nfa/common';
 import { Router } from 'express';
 import type { AgentContext, Feature } from '../feature.ts';
 import { clientHolds } from '../files/entityTags.ts';
-import { mimeTypeOf } from './encode.ts';
 import { folderCoverOf } from './folderCover.ts';
 import { thumbnailKey, Thumbnails } from './thumbnails.ts';
 
@@ -25,7 +24,7 @@ export function thumbnailsFeature({ share, dataDir }: AgentContext): Feature {
         if (clientHolds(request, tag)) return void response.status(304).end();
 
         const thumbnail = await thumbnails.get(wanted, () => !response.closed);
-        response.type(mimeTypeOf(thumbnail)).send(thumbnail);
+        response.type(thumbnail.toString('latin1', 0, 4) === 'RIFF' ? 'image/webp' : 'image/jpeg').send(thumbnail);
     });
 
     return { router, close: () => thumbnails.close() };

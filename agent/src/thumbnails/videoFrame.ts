@@ -1,21 +1,21 @@
 import type { ThumbnailSize } from '@nfa/common';
-import sharp from 'sharp';
 import { fitWithin } from '../ffmpeg/dimensions.ts';
 import { pictureGraph } from '../ffmpeg/pictureGraph.ts';
 import { probe } from '../ffmpeg/probe.ts';
 import { inputArgs, runProgram } from '../ffmpeg/programs.ts';
 import { damagedMedia } from '../ffmpeg/refusals.ts';
 import type { Located } from '../share/share.ts';
-import { encodeThumbnail, THUMBNAIL_BOUNDS } from './encode.ts';
+import type { Picture } from './shrink.ts';
+import { SIZES } from './sizes.ts';
 
 const LATEST_FRAME_SEC = 120;
 
 /** Shows the key frame nearest before a tenth of the way in, since films open on black. */
-export async function renderVideoFrame(file: Located, size: ThumbnailSize): Promise<Buffer> {
+export async function grabFrame(file: Located, size: ThumbnailSize): Promise<Picture> {
     const { video, durationSec } = await probe(file);
     if (!video) throw damagedMedia();
 
-    const { width, height } = fitWithin(video, THUMBNAIL_BOUNDS[size]);
+    const { width, height } = fitWithin(video, SIZES[size]);
     const { table, outputArgs } = pictureGraph(video, { width, height, pixelFormat: 'rgb24', timing: ['setpts=N'] });
     const frameAfter = async (seek: string[]): Promise<Buffer> => {
         const { output } = await runProgram('ffmpeg', {
@@ -31,5 +31,5 @@ export async function renderVideoFrame(file: Located, size: ThumbnailSize): Prom
     const seek = ['-noaccurate_seek', '-ss', Math.min(durationSec / 10, LATEST_FRAME_SEC).toFixed(3)];
     // A file that was cut short, or has no index, may have no key frame there.
     const frame = await frameAfter(seek).catch(() => frameAfter([]));
-    return encodeThumbnail(sharp(frame, { raw: { width, height, channels: 3 } }), size);
+    return { source: frame, raw: { width, height } };
 }
