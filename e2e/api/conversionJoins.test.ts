@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { clockPicture, type DecodedTrack, inspect, readClock, risingTone, toneError } from '../support/decodeMedia.ts';
+import { IS_FULL_RUN } from '../support/fullRun.ts';
 import {
     generateSong,
     generateVideo,
@@ -42,9 +43,8 @@ const SONGS: [string, SongOptions][] = [
     ]),
     ['with a cover.mp3', { cover: 'red' }],
     ['variable rate and no header.mp3', { args: ['-q:a', '4', '-write_xing', '0'] }],
-    ['bare.aac', { format: 'aac' }],
-    ['96 kHz.aiff', { args: ['-ar', '96000'] }],
 ];
+if (IS_FULL_RUN) SONGS.push(['bare.aac', { format: 'aac' }], ['96 kHz.aiff', { args: ['-ar', '96000'] }]);
 
 test.each(SONGS)('S1: every part of the song %s joins the next with no gap or drift', async (name, options) => {
     await generateSong(join(stack.share, name), { seconds: 14, sound: risingTone(44100), ...options });
@@ -63,20 +63,24 @@ const FILMS: [string, VideoOptions, { frameSec?: number; pictureSec?: number; so
     ['60 frames a second.mkv', { picture: clockPicture(60) }],
     ['no sound.webm', { sound: false }],
     ['PAL.avi', { sound: risingTone(44100) }],
-    ['windows.wmv', {}],
-    ['DVD.mpg', { args: ['-g', '15', '-flags', '+ildct+ilme'] }],
     ['starts late.mts', { args: ['-output_ts_offset', '600', '-f', 'mpegts'] }],
-    ['starts late.mkv', { args: ['-output_ts_offset', '30'] }],
-    ['starts late.mp4', { args: ['-output_ts_offset', '30'] }],
-    ['no length in the header.mkv', { args: ['-live', '1'] }],
     [
         'variable frame rate.mp4',
         { picture: `${clockPicture(30)},select='lt(t,3)+gt(t,7)+not(mod(n,7))'`, args: ['-fps_mode', 'vfr'] },
         { frameSec: 7 / 30 },
     ],
     ['sound ends early.mkv', { sound: `${risingTone(48000)},atrim=0:3` }, { soundSec: 2.8 }],
-    ['picture ends early.mp4', { picture: `${clockPicture(25)},trim=0:3` }, { pictureSec: 2.96 }],
 ];
+if (IS_FULL_RUN) {
+    FILMS.push(
+        ['windows.wmv', {}],
+        ['DVD.mpg', { args: ['-g', '15', '-flags', '+ildct+ilme'] }],
+        ['starts late.mkv', { args: ['-output_ts_offset', '30'] }],
+        ['starts late.mp4', { args: ['-output_ts_offset', '30'] }],
+        ['no length in the header.mkv', { args: ['-live', '1'] }],
+        ['picture ends early.mp4', { picture: `${clockPicture(25)},trim=0:3` }, { pictureSec: 2.96 }],
+    );
+}
 
 test.each(FILMS)('S1: every part of the film %s shows its own moment, in step with the sound', async (...film) => {
     const [name, options, { frameSec = 0.04, pictureSec = 8.5, soundSec = 8.2 } = {}] = film;

@@ -120,6 +120,19 @@ describe('what a conversion holds', () => {
         expect((await converted('surround.mkv')).audio).toMatchObject({ codec_name: 'aac', channels: 2 });
     });
 
+    test('a broadcast that switches to 5.1 repeats no sound', async () => {
+        const part = async (channels: string, startSec: string) =>
+            readFile(
+                await generateVideo(join(stack.tempDir, 'part.ts'), {
+                    seconds: 3,
+                    args: ['-c:a', 'ac3', '-ac', channels, '-output_ts_offset', startSec],
+                }),
+            );
+        await writeFile(inShare('broadcast.mts'), [await part('2', '0'), await part('6', '3')]);
+        const { audio } = await converted('broadcast.mts');
+        expect((audio!.times.length * 1024) / 48000).toBeCloseTo(6, 0);
+    });
+
     test.each(['medium', 'low'])('S2: a portrait video is upright at %s', async (quality) => {
         // The sensor's left edge, white here, is the top once the phone is held upright.
         const picture = 'color=black:s=320x180,drawbox=0:0:160:180:white:fill';

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { decodeFrames, inspect } from '../support/decodeMedia.ts';
+import { IS_FULL_RUN } from '../support/fullRun.ts';
 import { bytesOf, openHls } from '../support/hls.ts';
 import { HAS_SAMPLES, NO_SAMPLES, SAMPLES } from '../support/samples.ts';
 import { type Stack, startStack } from '../support/stack.ts';
@@ -62,8 +63,9 @@ describe.skipIf(!HAS_SAMPLES)(HAS_SAMPLES ? 'files from real cameras' : NO_SAMPL
         });
     });
 
+    const qualities = IS_FULL_RUN ? ['medium', 'low'] : ['low'];
     const videos = names.filter((name) => name.startsWith('videos/'));
-    test.each(videos.flatMap((name) => ['medium', 'low'].map((quality) => [name, quality] as const)))(
+    test.each(videos.flatMap((name) => qualities.map((quality) => [name, quality] as const)))(
         'S1, S2: %s at %s can be sought to 80 %% at once, and is upright',
         async (name, quality) => {
             const { width, height, duration } = expected[name]!;

@@ -118,6 +118,7 @@ export const HDR_COLOUR = [180, 60, 40];
 
 /** Writes 10-bit BT.2020 video of one orange. Shown without tone mapping it is a pale brown. */
 export function generateHdrVideo(file: string, transfer: 'smpte2084' | 'arib-std-b67'): Promise<string> {
+    // `HDR_COLOUR` as the zimg library encodes it, with white at 203 nits.
     const signal = { smpte2084: '0x74503c', 'arib-std-b67': '0x8f4227' }[transfer];
     return generateVideo(file, {
         seconds: 5,

@@ -22,8 +22,10 @@ export function pictureGraph(video: VideoTrack, { width, height, pixelFormat, ti
     const output = (graph: string): string[] => ['-filter_complex', `${graph}[picture]`, '-map', '[picture]'];
     if (!video.hdr) return { outputArgs: output(scaled + format) };
 
+    // ffmpeg 5 passes through YUV even from RGB to RGB, so both matrices must be named.
+    const fromFloats = 'scale=in_color_matrix=bt709:out_color_matrix=bt709';
     // Floats are the quickest here, and with planar integers haldclut swaps the channels.
-    const toneMapped = `${scaled},format=gbrpf32le[hdr];[hdr][1:0]haldclut,scale=out_color_matrix=bt709${format}`;
+    const toneMapped = `${scaled},format=gbrpf32le[hdr];[hdr][1:0]haldclut,${fromFloats}${format}`;
     const size = `${TABLE_SIDE}x${TABLE_SIDE}`;
     return {
         table: {

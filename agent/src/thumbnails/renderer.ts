@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { ApiError, kindOf, MIB, type ThumbnailSize } from '@nfa/common';
 import { fileTypeFromBuffer, fileTypeFromFile, type FileTypeResult } from 'file-type';
 import { damagedMedia } from '../ffmpeg/refusals.ts';
