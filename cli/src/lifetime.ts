@@ -1,3 +1,4 @@
+import { parentPort } from 'node:worker_threads';
 import { messageOf } from '@nfa/common/server/log';
 import { StartupError, systemCodeOf } from '@nfa/common/server/systemErrors';
 
@@ -6,7 +7,8 @@ const STOP_DEADLINE_MS = 10_000;
 
 /** Starts the parts, waits for SIGTERM or SIGINT, and stops them in reverse order. A failed start stops them too. */
 export async function runUntilSignalled(start: (running: AsyncDisposableStack) => Promise<unknown>): Promise<void> {
-    const signalled = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+    // Only the main thread hears signals, and passes them on.
+    const signalled = new Promise((resolve) => parentPort?.once('message', resolve));
     void signalled.then(() => {
         setTimeout(() => exitWith(new StartupError('Gave up waiting for a clean stop.')), STOP_DEADLINE_MS).unref();
     });

@@ -1,6 +1,7 @@
 import type { Socket } from 'node:net';
 import { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
+import { weighSpentBuffer } from './spentBuffers.ts';
 import { TUNNEL } from './tunnelProtocol.ts';
 
 const HEARTBEAT_MS = 3_000;
@@ -29,6 +30,7 @@ export function watchLiveness(socket: WebSocket, wire: Socket): void {
  */
 export function toByteStream(socket: WebSocket): Duplex {
     function send(bytes: Buffer, done: () => void): void {
+        weighSpentBuffer(bytes);
         let rest = bytes;
         for (; rest.length > TUNNEL.maxDataMessageBytes; rest = rest.subarray(TUNNEL.maxDataMessageBytes)) {
             socket.send(rest.subarray(0, TUNNEL.maxDataMessageBytes));
@@ -48,6 +50,7 @@ export function toByteStream(socket: WebSocket): Duplex {
         },
     });
     socket.on('message', (bytes: Buffer) => {
+        weighSpentBuffer(bytes);
         if (!stream.push(bytes)) socket.pause();
     });
     socket.once('close', () => stream.destroy());

@@ -1,5 +1,6 @@
 import http, { type IncomingMessage, type RequestOptions } from 'node:http';
 import type { Duplex } from 'node:stream';
+import { freeSpentBuffer } from '@nfa/common/server/spentBuffers';
 import type { Request, Response } from 'express';
 import { hasBody } from '../http/bodies.ts';
 import { headersForClient } from './headers.ts';
@@ -16,6 +17,14 @@ function isRelayable(status: number): boolean {
     return status >= 200 && status < 600 && status !== 401;
 }
 
+function pipeAndFree(answer: IncomingMessage, response: Response): void {
+    answer.on('data', (chunk: Buffer) => {
+        if (!response.write(chunk, (error) => error || freeSpentBuffer(chunk))) answer.pause();
+    });
+    response.on('drain', () => answer.resume());
+    answer.once('end', () => response.end());
+}
+
 /** Passes one request and its answer over one tunnel socket. Tells whether an answer began. */
 export function runExchange(socket: Duplex, { request, response, toAgent, deviceBase }: Exchange): Promise<boolean> {
     return new Promise((resolve) => {
@@ -30,7 +39,7 @@ export function runExchange(socket: Duplex, { request, response, toAgent, device
             response.writeHead(statusCode, headersForClient(answer.headers, deviceBase));
             // A cut answer must not look complete.
             answer.once('error', () => response.destroy());
-            answer.pipe(response);
+            pipeAndFree(answer, response);
         }
 
         outgoing.once('response', passOn);
