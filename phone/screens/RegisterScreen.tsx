@@ -1,15 +1,14 @@
 import { registerSchema } from '@nfa/common';
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, FormProvider } from 'react-hook-form';
 import { z } from 'zod';
+import { AccountFields } from '@/components/forms/AccountFields';
 import { FormField } from '@/components/forms/FormField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { TermsCheckbox } from '@/components/forms/TermsCheckbox';
 import { FormPage } from '@/components/ui/FormPage';
-import { EMAIL_FIELD, SERVER_FIELD } from '@/constants/fields';
 import { useDiscardQuestion } from '@/hooks/useDiscardQuestion';
 import { useServerForm } from '@/hooks/useServerForm';
-import { gatewayAddress } from '@/lib/platform/gatewayAddress';
 import { register, serverSchema } from '@/lib/services/account';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -41,10 +40,9 @@ export default function RegisterScreen({ route, navigation }: ScreenProps<'Regis
 
     return (
         <FormPage isNarrow>
-            {gatewayAddress.isChangeable && (
-                <FormField control={control} name="server" {...SERVER_FIELD} onNext={() => setFocus('email')} />
-            )}
-            <FormField control={control} name="email" {...EMAIL_FIELD} onNext={() => setFocus('password')} />
+            <FormProvider {...form}>
+                <AccountFields />
+            </FormProvider>
             <FormField
                 control={control}
                 name="password"

@@ -1,17 +1,17 @@
 import { loginSchema } from '@nfa/common';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import logo from '@/assets/logo.png';
+import { AccountFields } from '@/components/forms/AccountFields';
 import { FormField } from '@/components/forms/FormField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FormPage } from '@/components/ui/FormPage';
-import { EMAIL_FIELD, SERVER_FIELD } from '@/constants/fields';
 import { useServerForm } from '@/hooks/useServerForm';
-import { gatewayAddress } from '@/lib/platform/gatewayAddress';
 import { serverSchema, signIn } from '@/lib/services/account';
 import { sessionStore } from '@/lib/services/session';
 import type { ScreenProps } from '@/navigation/routes';
@@ -25,7 +25,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
         { server: gatewayUrl, email: lastEmail, password: '' },
         signIn,
     );
-    const { control, setFocus, getValues } = form;
+    const { control, getValues } = form;
 
     return (
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.page}>
@@ -41,10 +41,9 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
                         </AppText>
                         <AppText tone="muted">The files on your storage device at home, wherever you are.</AppText>
                     </View>
-                    {gatewayAddress.isChangeable && (
-                        <FormField control={control} name="server" {...SERVER_FIELD} onNext={() => setFocus('email')} />
-                    )}
-                    <FormField control={control} name="email" {...EMAIL_FIELD} onNext={() => setFocus('password')} />
+                    <FormProvider {...form}>
+                        <AccountFields />
+                    </FormProvider>
                     <FormField
                         control={control}
                         name="password"

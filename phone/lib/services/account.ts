@@ -8,7 +8,7 @@ import { beginSession, endSession, sessionStore } from './session';
 /** A development build may use plain HTTP on the home network. The web app has no choice of server. */
 export const serverSchema = __DEV__ || !gatewayAddress.isChangeable ? gatewayOriginSchema : secureGatewayOriginSchema;
 
-interface Applicant extends Credentials {
+export interface Applicant extends Credentials {
     server: string;
 }
 
