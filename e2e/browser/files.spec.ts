@@ -122,6 +122,19 @@ test.describe('a share with files', () => {
         await expect(row(app, 'a.pdf')).toBeVisible();
     });
 
+    test('the folder picker walks into folders and makes one', async ({ app, page }) => {
+        await app.button('Folder actions').click();
+        await menuItem(app, 'Upload here').click();
+        await app.button(/^Target folder/).click();
+        await page.getByRole('dialog').getByText('Work').click();
+        await app.button('New folder').click();
+        await app.fillIn({ Name: 'Scans' });
+        await app.button('Create').click();
+        await expect(app.text('No folders here')).toBeVisible();
+        await app.button('Choose this folder').click();
+        await expect(app.text('/Work/Scans')).toBeVisible();
+    });
+
     test('search finds names on the device, and saved files on the phone', async ({ app, page }) => {
         await app.button('Search').click();
         const field = page.getByRole('searchbox');

@@ -91,7 +91,9 @@ test('zooming fetches the original on Wi-Fi, and on mobile data only on request'
     expect(originals).toEqual([]);
     await app.button('More').click();
     await page.getByRole('menuitem', { name: 'Load original' }).click();
-    await expect(picture(page, '2024-01-12 3.jpg, original')).toBeVisible();
+    const placeOf = async (name: string) =>
+        Object.values((await picture(page, name).boundingBox())!).map((side) => side.toFixed(1));
+    expect(await placeOf('2024-01-12 3.jpg, original')).toEqual(await placeOf('2024-01-12 3.jpg'));
 
     await app.button('Next').click();
     await expect(picture(page, '2024-01-12 2.jpg')).toBeInViewport({ ratio: 1 });
@@ -132,4 +134,25 @@ test('a photo that cannot be decoded offers "Open in"', async ({ app }) => {
     await app.openDevice(stack);
     await app.button(/^damaged.jpg/).click();
     await expect(app.button('Open in')).toBeVisible();
+});
+
+test('a slideshow passes over videos and damaged files, and goes on by itself after an outage', async ({
+    app,
+    page,
+}) => {
+    await app.openDevice(stack, 'Photos');
+    await app.button('Slideshow').click();
+    await app.button('Pause').click();
+    await expect(picture(page, '2024-01-12 3.jpg')).toBeVisible();
+    await expectAccessible(page);
+    await app.button('Interval, 4 s').click();
+    await page.getByRole('menu').getByText('2 seconds').click();
+
+    await app.setNetwork('offline');
+    await app.button('Play').click();
+    await expect(app.text('No connection')).toBeVisible();
+    const fetched = recordRequests(page, /size=screen/);
+    await app.setNetwork('cellular');
+    await picture(page, 'live.jpg').waitFor();
+    expect(fetched.join()).not.toContain('clip.mov');
 });

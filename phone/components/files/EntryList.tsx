@@ -10,7 +10,7 @@ import type { RemoteList } from '@/hooks/useRemote';
 import { useTheme } from '@/hooks/useTheme';
 import { formatCount, formatNumber } from '@/lib/format';
 import { gridColumns } from '@/lib/gridColumns';
-import { entryActions } from './entryActions';
+import { changeActions, copyActions } from './entryActions';
 import { detailsOf, EntryRow } from './EntryRow';
 import { EntryTile } from './EntryTile';
 
@@ -29,7 +29,7 @@ const EntryCell = memo(function EntryCell({ entry, layout, isOffline, onOpen }: 
     return (
         <ContextMenu
             label={`${entry.name}, ${details}${entry.isFolder ? ', folder' : ''}`}
-            actions={entryActions(entry, { isOffline })}
+            actions={[...changeActions(entry, isOffline), ...copyActions(entry, isOffline)]}
             onPress={() => onOpen(entry)}
         >
             {layout === 'grid' ? <EntryTile entry={entry} /> : <EntryRow entry={entry} details={details} />}

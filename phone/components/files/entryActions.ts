@@ -63,7 +63,3 @@ export function copyActions(entry: FileEntry, disabled: boolean): MenuAction[] {
         { title: 'Open in', icon: 'openIn', disabled, onPress: () => void openIn(entry) },
     ];
 }
-
-export function entryActions(entry: FileEntry, { isOffline }: { isOffline: boolean }): MenuAction[] {
-    return [...changeActions(entry, isOffline), ...copyActions(entry, isOffline)];
-}

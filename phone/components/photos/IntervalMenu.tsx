@@ -15,7 +15,7 @@ export function IntervalMenu(): ReactElement {
     const intervalSec = useSetting('slideshowIntervalSec');
     return (
         <ContextMenu
-            label={`Interval, ${intervalSec} seconds`}
+            label={`Interval, ${intervalSec} s`}
             actions={INTERVALS_SEC.map((slideshowIntervalSec) => ({
                 title: `${slideshowIntervalSec} seconds`,
                 isSelected: slideshowIntervalSec === intervalSec,

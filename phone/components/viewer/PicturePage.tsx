@@ -12,14 +12,12 @@ interface PicturePageProps {
     originalUri: string | undefined;
 }
 
-// These are local files already, and zooming needs all of their pixels.
+// These are local files already, so expo-image need keep no copy.
 const LAYER = {
     contentFit: 'contain',
     cachePolicy: 'none',
-    allowDownscaling: false,
     draggable: false,
     loading: 'eager',
-    style: StyleSheet.absoluteFill,
 } as const;
 
 /** Each sharper version is laid over the one before, so that the picture never blinks. */
@@ -31,13 +29,22 @@ export function PicturePage({ entry, isWanted, originalUri }: PicturePageProps):
         <>
             {!isSharp && <ThumbnailImage url={thumbnailUrl(entry)} fit="contain" />}
             {screenUri && (
-                <Image {...LAYER} accessible source={screenUri} accessibilityLabel={entry.name} onLoad={noteSharp} />
+                <Image
+                    {...LAYER}
+                    accessible
+                    source={screenUri}
+                    allowDownscaling={false}
+                    style={StyleSheet.absoluteFill}
+                    accessibilityLabel={entry.name}
+                    onLoad={noteSharp}
+                />
             )}
             {originalUri && (
                 <Image
                     {...LAYER}
                     accessible
                     source={originalUri}
+                    style={styles.original}
                     accessibilityLabel={`${entry.name}, original`}
                     onLoad={noteSharp}
                 />
@@ -45,3 +52,16 @@ export function PicturePage({ entry, isWanted, originalUri }: PicturePageProps):
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    // A picture is decoded to its view's size. Four times the frame leaves detail to zoom into, where decoding
+    // every pixel of a 50-megapixel photo would pass Android's limit for a bitmap and end the app.
+    original: {
+        position: 'absolute',
+        top: '-150%',
+        left: '-150%',
+        width: '400%',
+        height: '400%',
+        transform: [{ scale: 0.25 }],
+    },
+});
