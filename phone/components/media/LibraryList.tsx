@@ -1,8 +1,9 @@
 import { MESSAGES } from '@nfa/common';
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { RemoteView } from '@/components/ui/RemoteView';
+import { ScreenList } from '@/components/ui/ScreenList';
 import type { RemoteList } from '@/hooks/useRemote';
 
 const EMPTY = {
@@ -33,12 +34,6 @@ export function FirmwareNote(): ReactElement {
 }
 
 export function LibraryList<Entry>({ list, holds, header, children }: LibraryListProps<Entry>): ReactElement {
-    const [isRefreshing, setIsRefreshing] = useState(false);
-    const refresh = (): void => {
-        setIsRefreshing(true);
-        void list.reload().then(() => setIsRefreshing(false));
-    };
-
     if (list.error?.code === 'firmware_too_old') return <FirmwareNote />;
     return (
         <RemoteView remote={list}>
@@ -46,14 +41,13 @@ export function LibraryList<Entry>({ list, holds, header, children }: LibraryLis
                 entries.length === 0 ? (
                     <Placeholder {...EMPTY[list.isIndexing ? 'indexing' : holds]} />
                 ) : (
-                    <FlashList
+                    <ScreenList
                         data={entries}
                         renderItem={({ item }) => children(item)}
                         ListHeaderComponent={header}
                         onEndReached={list.loadMore}
                         onEndReachedThreshold={2}
-                        refreshing={isRefreshing}
-                        onRefresh={refresh}
+                        refreshControl={<PullToRefresh reload={list.reload} />}
                     />
                 )
             }

@@ -16,7 +16,7 @@ export function PlayButton({ stream, kind = 'plain', size = TOUCH_TARGET }: Play
     const isOn = useStream(stream, 'wantsPlay') && phase !== 'ended';
     const backgroundColor = { plain: undefined, round: colors.tile, filled: colors.accent }[kind];
     return (
-        <Touchable aria-label={isOn ? 'Pause' : 'Play'} onPress={() => (isOn ? stream.pause() : stream.play())}>
+        <Touchable aria-label={isOn ? 'Pause' : 'Play'} onPress={() => stream.toggle()}>
             {isOn && phase === 'buffering' ? (
                 <View style={[styles.disc, { width: size, height: size, backgroundColor }]}>
                     <ActivityIndicator

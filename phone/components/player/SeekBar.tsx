@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { TOUCH_TARGET } from '@/constants/layout';
+import { useKeys } from '@/hooks/useKeys';
 import { useStream } from '@/hooks/usePlayback';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDuration } from '@/lib/format';
@@ -10,16 +11,8 @@ import type { Stream } from '@/lib/services/playback/stream';
 
 export const SKIP_SEC = 10;
 
-/** By a screen reader's action or a keyboard's key. */
-const STEPS: Partial<Record<string, number>> = {
-    increment: SKIP_SEC,
-    decrement: -SKIP_SEC,
-    ArrowRight: SKIP_SEC,
-    ArrowLeft: -SKIP_SEC,
-};
-
 export function SeekBar({ stream, onTouch }: { stream: Stream; onTouch?: () => void }): ReactElement {
-    const { colors } = useTheme();
+    const { colors, isDark } = useTheme();
     const positionSec = useStream(stream, 'positionSec');
     const durationSec = useStream(stream, 'durationSec');
     /** The slider's own value stays put under a finger, or playback would tug at it. */
@@ -28,11 +21,11 @@ export function SeekBar({ stream, onTouch }: { stream: Stream; onTouch?: () => v
     const elapsed = formatDuration(drag ? drag.to * durationSec : positionSec);
     const length = durationSec > 0 ? formatDuration(durationSec) : '–:––';
 
-    const step = (name: string): void => {
-        if (!STEPS[name]) return;
+    const skip = (direction: 1 | -1): void => {
         onTouch?.();
-        stream.seekBy(STEPS[name]);
+        stream.seekBy(direction * SKIP_SEC);
     };
+    useKeys({ ArrowLeft: () => skip(-1), ArrowRight: () => skip(1), ' ': () => stream.toggle() });
 
     return (
         <View>
@@ -46,8 +39,7 @@ export function SeekBar({ stream, onTouch }: { stream: Stream; onTouch?: () => v
                 aria-valuenow={Math.floor(fraction * durationSec)}
                 aria-valuetext={`${elapsed} of ${length}`}
                 accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-                onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
-                onKeyDown={({ nativeEvent }) => step(nativeEvent.key)}
+                onAccessibilityAction={({ nativeEvent }) => skip(nativeEvent.actionName === 'increment' ? 1 : -1)}
             >
                 <View aria-hidden>
                     <Slider
@@ -56,7 +48,7 @@ export function SeekBar({ stream, onTouch }: { stream: Stream; onTouch?: () => v
                         disabled={durationSec === 0}
                         value={drag?.from ?? fraction}
                         minimumTrackTintColor={colors.accent}
-                        maximumTrackTintColor={colors.divider}
+                        maximumTrackTintColor={isDark ? colors.muted : colors.divider}
                         thumbTintColor={colors.accent}
                         onSlidingStart={(to) => setDrag({ from: fraction, to })}
                         onValueChange={(to) => {

@@ -10,7 +10,7 @@ import type { Stream } from '@/lib/services/playback/stream';
 import type { Notice } from '@/lib/services/playback/streamState';
 import { changeSettings } from '@/lib/services/settings';
 
-function actionOf(offer: NonNullable<Notice['offer']>, stream: Stream): Action {
+export function actionOf(offer: NonNullable<Notice['offer']>, stream: Stream): Action {
     switch (offer.kind) {
         case 'retry':
             return { label: 'Retry', onPress: () => stream.play() };

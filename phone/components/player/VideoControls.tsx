@@ -10,10 +10,10 @@ import { useFullScreen } from '@/hooks/useFullScreen';
 import { useStream } from '@/hooks/usePlayback';
 import { useTheme } from '@/hooks/useTheme';
 import type { Stream } from '@/lib/services/playback/stream';
-import { PlayButton } from './PlayButton';
 import { QualityButton } from './QualityButton';
-import { SeekBar, SKIP_SEC } from './SeekBar';
+import { SeekBar } from './SeekBar';
 import { StreamNotice } from './StreamNotice';
+import { VideoCentre } from './VideoCentre';
 
 const HIDE_AFTER_MS = 3_500;
 
@@ -27,6 +27,7 @@ export function VideoControls({ stream }: { stream: Stream }): ReactElement {
 
     const [phase, wantsPlay] = [useStream(stream, 'phase'), useStream(stream, 'wantsPlay')];
     const isRunning = phase === 'ready' && wantsPlay;
+    const isHalted = phase === 'stopped' || phase === 'failed';
     const [touchedAt, setTouchedAt] = useState<number | null>(0);
     const isShown = !isRunning || touchedAt !== null;
     const wake = (): void => setTouchedAt(Date.now());
@@ -58,24 +59,8 @@ export function VideoControls({ stream }: { stream: Stream }): ReactElement {
                         {stream.entry.name}
                     </AppText>
                 </View>
-                <View style={[StyleSheet.absoluteFill, styles.row, styles.transport]}>
-                    <IconButton
-                        icon="skipBack"
-                        label={`Back ${SKIP_SEC} seconds`}
-                        kind="round"
-                        size={52}
-                        onPress={() => stream.seekBy(-SKIP_SEC)}
-                    />
-                    <PlayButton stream={stream} kind="round" size={72} />
-                    <IconButton
-                        icon="skipForward"
-                        label={`Forward ${SKIP_SEC} seconds`}
-                        kind="round"
-                        size={52}
-                        onPress={() => stream.seekBy(SKIP_SEC)}
-                    />
-                </View>
-                <StreamNotice stream={stream} style={styles.notice} />
+                {!isHalted && <StreamNotice stream={stream} style={styles.notice} />}
+                <VideoCentre stream={stream} isHalted={isHalted} />
                 <View style={[styles.footer, bar, { paddingBottom: insets.bottom + 8 }]}>
                     <SeekBar stream={stream} onTouch={wake} />
                     <View style={[styles.row, styles.spread]}>
@@ -101,7 +86,6 @@ const styles = StyleSheet.create({
     controls: { flex: 1, pointerEvents: 'box-none' },
     row: { flexDirection: 'row', alignItems: 'center' },
     header: { gap: 12, paddingBottom: 8 },
-    transport: { justifyContent: 'center', gap: 32, pointerEvents: 'box-none' },
     notice: { alignSelf: 'center', width: '92%', maxWidth: FORM_WIDTH, marginTop: 8 },
     footer: { marginTop: 'auto' },
     spread: { justifyContent: 'space-between', marginTop: 4 },

@@ -13,6 +13,11 @@ function activityOf(element: HTMLMediaElement): PlayerReport['activity'] {
     return element.readyState < element.HAVE_FUTURE_DATA ? 'buffering' : 'playing';
 }
 
+/** Chromium plays HLS itself, but wherever it is to start it first has the opening segments converted. */
+function needsHlsLibrary(element: HTMLMediaElement, startSec: number): boolean {
+    return 'MediaSource' in window && (startSec > 0 || !element.canPlayType('application/vnd.apple.mpegurl'));
+}
+
 /**
  * Songs and videos in a browser. The web sides of expo-audio and expo-video do not serve: between them they hide
  * errors and stalls, cannot load without playing, and have no HLS where the browser lacks it.
@@ -57,7 +62,7 @@ export function createElementPlayer(element: HTMLMediaElement, onReport: ReportL
         load({ uri, kind }, { positionSec, wantsPlay }) {
             unload();
             loaded = {};
-            if (kind === 'hls' && !element.canPlayType('application/vnd.apple.mpegurl')) {
+            if (kind === 'hls' && needsHlsLibrary(element, positionSec)) {
                 attachHls(uri, positionSec).catch(() => report('broken'));
             } else {
                 element.src = uri;

@@ -57,6 +57,7 @@ class PlaylistSongPlayer implements SongPlayer {
     }
 
     seekTo(positionSec: number): void {
+        this.#last = { ...this.#last, positionSec };
         // iOS cannot seek in an item that has not loaded.
         if (!this.#playlist.isLoaded && knownSeconds(this.#playlist.duration) === 0) return this.#startAt(positionSec);
         const playlist = this.#playlist;
@@ -125,7 +126,6 @@ class PlaylistSongPlayer implements SongPlayer {
     #follow(status: AudioPlaylistStatus): void {
         if (status.trackCount === 0) return;
         if (status.currentIndex !== SONG_INDEX) return this.#leaveSong(status);
-        if (status.isLoaded && this.#startSec > 0) this.seekTo(this.#startSec);
 
         const isBuffering = !status.isLoaded || status.isBuffering || status.muted;
         if (!isBuffering) this.#isRunning = status.playing;
@@ -134,6 +134,7 @@ class PlaylistSongPlayer implements SongPlayer {
             positionSec: knownSeconds(status.currentTime),
             durationSec: knownSeconds(status.duration),
         };
+        if (status.isLoaded && this.#startSec > 0) this.seekTo(this.#startSec);
         this.#listener.onReport(this.#last);
     }
 

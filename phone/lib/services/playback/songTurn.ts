@@ -38,6 +38,7 @@ export class SongTurn {
     readonly #cue: Cue;
     readonly #queue: Queue;
     readonly #over = new AbortController();
+    readonly #caching = new AbortController();
     readonly #cleanUps: (() => void)[];
     #details: Playback | undefined;
     #coverUri: string | undefined;
@@ -56,6 +57,7 @@ export class SongTurn {
 
     end(): void {
         this.#over.abort();
+        this.#caching.abort();
         this.#cleanUps.forEach((cleanUp) => cleanUp());
         this.stream.close();
     }
@@ -83,9 +85,12 @@ export class SongTurn {
             this.#details = source.playback;
             this.#show();
         }
+        // A link that cannot keep up has nothing to spare for the cache.
+        if (notice && phase !== 'waiting') this.#caching.abort();
         if (phase === before.phase) return;
         if (phase === 'ended') void this.move(1, { atEdge: () => this.stream.pause() });
-        if (phase === 'failed') {
+        if (phase === 'stopped') void this.#findNeighbours();
+        if (phase === 'failed' && before.wantsPlay) {
             const { song, step, skipped } = this.#cue;
             showToast(`${song.name}: ${notice?.message}`, 'error');
             if (skipped < SKIPS_IN_A_ROW) void this.move(this.#hasSounded ? 1 : step, { skipped: skipped + 1 });
@@ -99,12 +104,15 @@ export class SongTurn {
 
     async #lookAhead(): Promise<void> {
         const { song, list } = this.#cue;
-        const { signal } = this.#over;
         // Without tags or a cover, the song goes by its file name.
         this.#completeLabel().catch(() => undefined);
-        await list.readPast(song, signal);
+        await this.#findNeighbours();
+        await cacheSongs([song, list.neighbourOf(song, 1)], this.#caching.signal);
+    }
+
+    async #findNeighbours(): Promise<void> {
+        await this.#cue.list.readPast(this.#cue.song, this.#over.signal);
         this.#show();
-        await cacheSongs([song, list.neighbourOf(song, 1)], signal);
     }
 
     async #completeLabel(): Promise<void> {

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { REPORT_INTERVAL_MS, type Player, type PlayerReport } from '@/lib/platform/players/player';
 import { Failure } from '../api/failure';
 import { holdInCache } from '../cache/streamCache';
-import { onReconnect, recheckNetwork } from '../connection';
+import { connectionStore, recheckNetwork } from '../connection';
 import { settingsStore } from '../settings';
 import { notices } from './notices';
 import { allowOriginals, qualityFor } from './quality';
@@ -14,7 +14,8 @@ import type { Notice, Source, StreamState } from './streamState';
 
 /** For this long after a seek, a player may still report where it was before. */
 const SEEK_SETTLE_MS = 1_000;
-const SEEK_TOLERANCE_SEC = 2;
+/** A locked iPhone does not say that it has left Wi-Fi. */
+const NETWORK_CHECK_MS = 5_000;
 
 /**
  * Keeps one song or video playing, at the wanted quality and from the same position, whatever the network does.
@@ -30,7 +31,8 @@ export class Stream {
     #finding: AbortController | null = null;
     #askedQuality: StreamQuality | null = null;
     #loaded: StreamHealth | null = null;
-    #soughtAt = 0;
+    #lastSeek = { at: 0, fromSec: 0, toSec: 0 };
+    #networkCheckedAt = Date.now();
 
     constructor(entry: FileEntry, player: Player, positionSec = 0) {
         this.entry = entry;
@@ -47,7 +49,9 @@ export class Stream {
         this.#cleanUps = [
             () => clearInterval(timer),
             holdInCache(entry),
-            onReconnect(() => this.#followConnection()),
+            connectionStore.subscribe(({ network }, before) => {
+                if (network !== before.network && network !== 'offline') this.#followNetwork();
+            }),
             settingsStore.subscribe(() => this.#followQuality()),
         ];
         void this.#open();
@@ -70,14 +74,19 @@ export class Stream {
         this.#player.pause();
     }
 
+    toggle(): void {
+        if (this.#state.wantsPlay && this.#state.phase !== 'ended') this.pause();
+        else this.play();
+    }
+
     seekTo(wantedSec: number): void {
-        const { phase, durationSec } = this.#state;
+        const { phase, durationSec, positionSec: fromSec } = this.#state;
         const positionSec = Math.max(0, Math.min(wantedSec, durationSec || Infinity));
         this.store.setState({ positionSec });
         if (phase === 'ended') return this.#startOver();
         if (!this.#loaded) return;
-        this.#soughtAt = Date.now();
-        this.#loaded.stalls.expectWait(this.#soughtAt);
+        this.#lastSeek = { at: Date.now(), fromSec, toSec: positionSec };
+        this.#loaded.stalls.expectWait(Date.now());
         this.#player.seekTo(positionSec);
     }
 
@@ -88,7 +97,8 @@ export class Stream {
     /** The answer to a notice that offers the original. */
     playOriginal(): void {
         allowOriginals(this.#player);
-        this.play();
+        this.store.setState({ wantsPlay: true });
+        this.#startOver();
     }
 
     /** Leaves the player to its owner, who gives it another stream or releases it. */
@@ -107,7 +117,9 @@ export class Stream {
         if (this.#loaded) {
             this.#loaded.stalls.note(activity === 'buffering', now);
             const movedSec = positionSec - this.#state.positionSec;
-            const isStale = now - this.#soughtAt < SEEK_SETTLE_MS && Math.abs(movedSec) > SEEK_TOLERANCE_SEC;
+            const { at, fromSec, toSec } = this.#lastSeek;
+            const isStale =
+                now - at < SEEK_SETTLE_MS && Math.abs(positionSec - fromSec) < Math.abs(positionSec - toSec);
             if (activity === 'playing' && !isStale) this.#recovery.notePlayed(movedSec);
             this.store.setState({
                 phase: activity === 'buffering' ? 'buffering' : 'ready',
@@ -129,6 +141,10 @@ export class Stream {
         if (!wantsPlay) return;
         if (phase === 'waiting' && !this.#finding && this.#recovery.isRetryDue(now)) void this.#find();
         if (!this.#loaded) return;
+        if (now - this.#networkCheckedAt >= NETWORK_CHECK_MS) {
+            this.#networkCheckedAt = now;
+            void recheckNetwork();
+        }
 
         const { trouble, advice } = this.#loaded.check(now);
         if (trouble === 'cut_off') void this.#open();
@@ -138,10 +154,9 @@ export class Stream {
     }
 
     /** A wait that began on the old network would last until its dead socket timed out. */
-    #followConnection(): void {
-        if (this.#followQuality() || this.#finding) return;
+    #followNetwork(): void {
         const { phase } = this.#state;
-        if (phase === 'waiting' || (phase === 'buffering' && this.#loaded?.source.playback)) void this.#open();
+        if (!this.#followQuality() && (phase === 'waiting' || phase === 'buffering')) void this.#open();
     }
 
     #followQuality(): boolean {
@@ -179,8 +194,10 @@ export class Stream {
         this.#askedQuality = null;
         const found = await recheckNetwork()
             .then(() => {
+                if (signal.aborted) throw Failure.cancelled();
                 const quality = (this.#askedQuality = qualityFor(this.#player));
-                return findSource(this.entry, { quality, approach: this.#recovery.approach, signal });
+                const { approach } = this.#recovery;
+                return findSource(this.entry, { quality, approach, startSec: this.#state.positionSec, signal });
             })
             .catch((error: unknown) => Failure.from(error));
         if (signal.aborted) return;
@@ -200,8 +217,8 @@ export class Stream {
         }
         const previous = this.#state.source;
         if (previous && previous.playback?.quality !== playback?.quality) stopConversion(previous);
-        this.#soughtAt = Date.now();
-        this.#loaded = new StreamHealth(source, this.#soughtAt);
+        this.#lastSeek = { at: Date.now(), fromSec: 0, toSec: this.#state.positionSec };
+        this.#loaded = new StreamHealth(source, Date.now());
         this.#player.load(source, this.#state);
         const durationSec = playback?.durationSec ?? this.#state.durationSec;
         this.store.setState({ phase: 'buffering', notice: null, source, durationSec });

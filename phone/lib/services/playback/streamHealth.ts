@@ -1,7 +1,6 @@
-import type { ConversionStatus } from '@nfa/common';
 import { connectionStore } from '../connection';
 import { notices } from './notices';
-import { conversionStatusOf } from './sourceFinder';
+import { conversionStateOf, type ConversionState } from './sourceFinder';
 import { StallWatch } from './stallWatch';
 import type { Notice, Source } from './streamState';
 
@@ -19,7 +18,7 @@ interface Verdict {
 export class StreamHealth {
     readonly source: Source;
     readonly stalls = new StallWatch();
-    #conversion: ConversionStatus['state'] = 'ok';
+    #conversion: ConversionState = 'ok';
     #nextStatusAt = 0;
 
     constructor(source: Source, now: number) {
@@ -34,7 +33,7 @@ export class StreamHealth {
         if (isInDoubt && now >= this.#nextStatusAt) void this.#askStatus();
 
         const { playback } = this.source;
-        const isStuck = waitedMs >= STUCK_MS;
+        const isStuck = waitedMs >= (this.#conversion === 'lost' ? CUT_OFF_MS : STUCK_MS);
         if (!playback) return { trouble: isStuck ? 'stuck' : null, advice: null };
         if (waitedMs >= CUT_OFF_MS && connectionStore.getState().network === 'offline') {
             return { trouble: 'cut_off', advice: null };
@@ -48,7 +47,7 @@ export class StreamHealth {
 
     async #askStatus(): Promise<void> {
         this.#nextStatusAt = Infinity;
-        this.#conversion = (await conversionStatusOf(this.source))?.state ?? 'ok';
+        this.#conversion = await conversionStateOf(this.source);
         this.#nextStatusAt = Date.now() + STATUS_INTERVAL_MS;
     }
 }
