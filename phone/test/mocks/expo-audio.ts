@@ -1,6 +1,6 @@
 import type { AudioLockScreenOptions, AudioMetadata } from 'expo-audio';
 import { Platform } from 'react-native';
-import { canOpen, FakeSharedObject, isBundled, MEDIA_SECONDS } from '../playback/fakeMedia';
+import { canOpen, decoder, FakeSharedObject, isBundled, MEDIA_SECONDS } from '../playback/fakeMedia';
 
 export const setAudioModeAsync = jest.fn(async () => undefined);
 
@@ -141,4 +141,10 @@ export class FakePlaylist extends FakeSharedObject {
 
 export function createAudioPlaylist() {
     return new FakePlaylist();
+}
+
+export function resetMock() {
+    Object.assign(lockScreen, { owner: null, interruptions: 0 });
+    setAudioModeAsync.mockClear();
+    decoder.refuses = () => false;
 }

@@ -67,3 +67,7 @@ export function createVideoPlayer() {
     videoPlayers.push(player);
     return player;
 }
+
+export function resetMock() {
+    videoPlayers.length = 0;
+}
