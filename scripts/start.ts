@@ -1,4 +1,5 @@
 import { bundleApp } from './setUp/appBundles.ts';
+import { bundleCommand } from './setUp/commandBundle.ts';
 import { installPackages } from './setUp/packages.ts';
 import { provideProgram } from './setUp/programs.ts';
 
@@ -9,6 +10,7 @@ const servesWebApp = !onlyPrints && (command === 'serve' || command === 'gateway
 const sharesFiles = !onlyPrints && (command === 'serve' || command === 'agent');
 
 await installPackages(servesWebApp ? 'all' : 'server');
+await bundleCommand();
 if (servesWebApp) await bundleApp('web');
 if (sharesFiles) {
     await provideProgram('ffmpeg').catch((error: Error) =>
@@ -18,4 +20,4 @@ if (sharesFiles) {
 
 // npm runs scripts in the checkout, but a relative path means the folder where the command was typed.
 process.chdir(process.env.INIT_CWD ?? '.');
-await import('../cli/src/main.ts');
+await import(import.meta.resolve('../cli/dist/bin.js'));

@@ -1,4 +1,5 @@
 import { bundleApp } from './setUp/appBundles.ts';
+import { bundleCommand } from './setUp/commandBundle.ts';
 import { installPackages } from './setUp/packages.ts';
 import { provideDebianProgram, provideProgram } from './setUp/programs.ts';
 import { run } from './setUp/tools.mjs';
@@ -26,6 +27,7 @@ const unknown = chosen.find((name) => !(name in CHECKS));
 if (unknown) throw new Error(`There is no check "${unknown}". Choose from: ${Object.keys(CHECKS).join(', ')}.`);
 
 await installPackages('all');
+await bundleCommand();
 await provideProgram('ffmpeg');
 if (!process.env.NFA_CHROMIUM) provideDebianProgram('chromium');
 

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,6 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { FailureView } from '@/components/ui/FailureView';
 import { Loading } from '@/components/ui/Loading';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { GUTTER } from '@/constants/layout';
 import { useDeviceId } from '@/hooks/useDeviceId';
 import { formatCount, formatSize, joinDetails } from '@/lib/format';
@@ -52,7 +52,7 @@ export default function SavedScreen(): ReactElement {
             <AppText variant="detail" tone="muted" style={styles.inset}>
                 {joinDetails(formatCount(done.length, 'file'), `${formatSize(usedBytes)} used`)}
             </AppText>
-            <FlashList
+            <ScreenList
                 data={files}
                 keyExtractor={({ id }) => id}
                 renderItem={({ item }) => <SavedRow file={item} />}
