@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { finished } from 'node:stream/promises';
 import { GIB } from '@nfa/common';
@@ -57,6 +58,13 @@ test("a second agent cannot take a device's id", async () => {
     expect(await (await readNote()).text()).toBe('private');
     expect(stack.agent.output()).not.toContain('Cannot reach');
     impostor.terminate();
+});
+
+test('an agent that is displaced by a copy of its own identity says so, and comes back', async () => {
+    const { secret, passwordId } = JSON.parse(await readFile(join(stack.agent.dataDir, 'identity.json'), 'utf8'));
+    await openControlSocket(stack.url, { secret, greeting: { ...GREETING, passwordId } });
+    await stack.agent.waitFor(/a copy of this identity[^]*Connected to the gateway again/);
+    expect(await (await readNote()).text()).toBe('private');
 });
 
 test('signing out ends its transfer under way, and refuses the token from then on', async () => {

@@ -2,6 +2,8 @@ import { systemCodeOf } from '@nfa/common/server/systemErrors';
 
 const CHECK_ADDRESS = 'check the --gateway address';
 
+export const REPLACED = 'an agent with a copy of this identity.json has taken its place; give each device its own';
+
 export function explainDialError(error: Error): string {
     const code = systemCodeOf(error) ?? '';
     if (code === 'ECONNREFUSED') return `nothing is listening there; start the gateway, or ${CHECK_ADDRESS}`;

@@ -5,7 +5,7 @@ import { gatewayMessageSchema, TUNNEL, type AgentMessage, type Greeting } from '
 import type { WebSocket } from 'ws';
 import { DataSockets } from './dataSockets.ts';
 import { dial, redialDelayMs } from './dial.ts';
-import { explainDialError, explainDialStatus } from './dialFailures.ts';
+import { explainDialError, explainDialStatus, REPLACED } from './dialFailures.ts';
 
 export interface TunnelOptions {
     gatewayUrl: string;
@@ -59,7 +59,10 @@ export class Tunnel implements Disposable {
             cause = explainDialStatus(statusCode);
             control.terminate();
         });
-        const redial = (): void => this.#redial(cause ?? 'the connection was lost');
+        const redial = (code: number): void => {
+            if (code === TUNNEL.replacedCloseCode) this.#redial(REPLACED, redialDelayMs(Infinity));
+            else this.#redial(cause ?? 'the connection was lost', redialDelayMs(this.#failures++));
+        };
         control.once('close', () => dataSockets.close()).once('close', redial);
 
         return () => {
@@ -84,13 +87,13 @@ export class Tunnel implements Disposable {
         this.#reportedCauses.clear();
     }
 
-    #redial(cause: string): void {
+    #redial(cause: string, delayMs: number): void {
         const { gatewayUrl, log } = this.#options;
         if (!this.#reportedCauses.has(cause)) {
             log.warn(`Cannot reach the gateway at ${gatewayUrl}: ${cause}. Trying again until it answers.`);
         }
         this.#reportedCauses.add(cause);
-        const timer = setTimeout(() => (this.#hangUp = this.#connect()), redialDelayMs(this.#failures++));
+        const timer = setTimeout(() => (this.#hangUp = this.#connect()), delayMs);
         this.#hangUp = () => clearTimeout(timer);
     }
 }

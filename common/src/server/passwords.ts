@@ -1,4 +1,7 @@
-import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
+import { randomBytes, randomInt, scrypt, timingSafeEqual, type ScryptOptions } from 'node:crypto';
+import { promisify } from 'node:util';
+import PQueue from 'p-queue';
+import { MIB } from '../limits.ts';
 import { newPasswordSchema } from '../rules/credentials.ts';
 
 interface Cost {
@@ -7,14 +10,16 @@ interface Cost {
     p: number;
 }
 
-/** Takes its time in passes rather than memory (16 MiB), since small devices run it too. */
-const COST: Cost = { N: 2 ** 14, r: 8, p: 5 };
+/** 32 MiB a hash. With any less, glibc would keep that much in each thread for good. */
+const COST: Cost = { N: 2 ** 15, r: 8, p: 3 };
 const UNMISTAKABLE_CHARACTERS = 'abcdefghjkmnpqrstuvwxyz23456789';
 
+// Hashing shares four threads with all file access, so a rush of sign-ins may take only two.
+const hashing = new PQueue({ concurrency: 2 });
+const scryptAsync = promisify<string, string, number, ScryptOptions, Buffer>(scrypt);
+
 function derive(password: string, salt: string, cost: Cost): Promise<Buffer> {
-    return new Promise((resolve, reject) => {
-        scrypt(password, salt, 32, cost, (error, key) => (error ? reject(error) : resolve(key)));
-    });
+    return hashing.add(() => scryptAsync(password, salt, 32, { ...cost, maxmem: 64 * MIB }));
 }
 
 export async function hashPassword(password: string): Promise<string> {

@@ -10,6 +10,8 @@ export const TUNNEL = {
     dataPath: '/tunnel/v1/data',
     /** Holds the agent's greeting, as URI-encoded JSON. */
     greetingHeader: 'x-device-greeting',
+    /** Closes a control socket whose place another one with the same secret has taken. */
+    replacedCloseCode: 4000,
     maxDataSockets: 256,
     maxControlMessageBytes: 16 * KIB,
     maxDataMessageBytes: MIB,

@@ -61,8 +61,8 @@ export class Tunnel {
         });
     }
 
-    close(): void {
-        this.#control.terminate();
+    close(code?: number): void {
+        this.#control.close(code);
         this.pool.close();
         for (const settle of this.#passwordChecks.values()) settle();
     }

@@ -1,4 +1,5 @@
 import { ApiError } from '@nfa/common';
+import { TUNNEL } from '@nfa/common/server/tunnelProtocol';
 import type { WebSocket } from 'ws';
 import { rememberDevice } from '../devices/deviceRecords.ts';
 import type { Links } from '../devices/links.ts';
@@ -42,7 +43,7 @@ export class Tunnels implements AsyncDisposable {
     /** Takes the place of the device's earlier tunnel, whose death the agent may have seen first. */
     open(control: WebSocket, agent: CallingAgent): void {
         const earlier = this.to(agent.deviceId);
-        if (earlier) void this.#close(earlier);
+        if (earlier) void this.#close(earlier, TUNNEL.replacedCloseCode);
 
         const tunnel = new Tunnel(control, agent);
         this.#byDevice.set(tunnel.deviceId, tunnel);
@@ -58,10 +59,10 @@ export class Tunnels implements AsyncDisposable {
         await Promise.all([...this.#byDevice.values()].map((tunnel) => this.#close(tunnel)));
     }
 
-    async #close(tunnel: Tunnel): Promise<void> {
+    async #close(tunnel: Tunnel, code?: number): Promise<void> {
         if (!this.#byPoolKey.delete(tunnel.poolKey)) return;
         this.#byDevice.delete(tunnel.deviceId);
-        tunnel.close();
+        tunnel.close(code);
         await this.#updateRecords(tunnel);
     }
 
