@@ -2,8 +2,7 @@ import { join } from 'node:path';
 import type { Gateway } from '@nfa/gateway';
 import type { AgentFlags, GatewayFlags } from './flagRules.ts';
 
-const IS_CHECKOUT = import.meta.filename.endsWith('.ts');
-const WEB_DIR = join(import.meta.dirname, IS_CHECKOUT ? '../../phone/dist/web' : 'web');
+const WEB_DIR = join(import.meta.dirname, '../../phone/dist/web');
 
 // Each part is imported when needed, so that a gateway never loads the agent's picture and media libraries.
 

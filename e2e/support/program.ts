@@ -11,7 +11,9 @@ function findProjectRoot(folder: string): string {
 }
 
 export const PROJECT_ROOT = findProjectRoot(process.cwd());
-export const COMMAND = [process.execPath, join(PROJECT_ROOT, 'cli/src/main.ts')];
+/** `npm test` and `npm run bench` have just built the bundle that users run. Otherwise it could be stale. */
+const IS_BUILT = ['test', 'bench'].includes(process.env.npm_lifecycle_event ?? '');
+export const COMMAND = [process.execPath, join(PROJECT_ROOT, IS_BUILT ? 'cli/dist/bin.js' : 'cli/src/main.ts')];
 
 export interface LaunchOptions {
     env?: Record<string, string | undefined>;
