@@ -14,6 +14,7 @@ import { useDevice } from '@/hooks/useDevices';
 import { useOpenEntry } from '@/hooks/useOpenEntry';
 import { useRemoteList } from '@/hooks/useRemote';
 import { useSetting } from '@/hooks/useSetting';
+import { folderListing } from '@/lib/services/files/folderListing';
 import type { ScreenProps } from '@/navigation/routes';
 
 export type FilesParams = { path: string };
@@ -27,7 +28,7 @@ export default function FilesScreen({ route, navigation }: ScreenProps<'Files'>)
     const sort = useSetting('fileSort');
     const order = useSetting('fileOrder');
     const listing = useMemo(
-        () => ({ deviceId, route: '/files', params: { path, sort, order } }),
+        () => folderListing(deviceId, path, { fileSort: sort, fileOrder: order }),
         [deviceId, path, sort, order],
     );
     const list = useRemoteList<FileEntry>(listing);
