@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { constants, getPriority, setPriority } from 'node:os';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { createLog } from '@nfa/common/server/log';
@@ -9,6 +10,8 @@ const log = createLog('ffmpeg');
 
 /** Containers that hold their own media. Playlists and scripts, which name other files and URLs, are not among them. */
 const DEMUXERS = 'mov,matroska,avi,asf,flv,mpeg,mpegts,mpegvideo,ogg,mp3,aac,ac3,flac,wav,w64,aiff,caf,ape,wv,amr';
+/** ffmpeg fills every core, and listings should not queue behind it. */
+const NICER_THAN_THE_AGENT = 5;
 const KEPT_MESSAGE_CHARS = 2000;
 const SHORT_JOB_TIMEOUT_MS = 60_000;
 
@@ -35,6 +38,8 @@ process.once('exit', () => running.forEach((stop) => stop()));
 /** Output always goes through a pipe, so a program also ends when the agent is killed outright. */
 export function startProgram(program: 'ffmpeg' | 'ffprobe', { args, stdin }: Command): RunningProgram {
     const child = spawn(program, ['-hide_banner', '-v', 'warning', ...args]);
+    const priority = Math.min(getPriority() + NICER_THAN_THE_AGENT, constants.priority.PRIORITY_LOW);
+    if (child.pid) setPriority(child.pid, priority);
     const stop = (): void => {
         child.kill('SIGKILL');
         child.stdout.resume();
