@@ -26,6 +26,8 @@ afterAll(() => stack.close());
 
 /** Real addresses, so that requests get past the gateway's checks to the code behind them. */
 async function resolve(route: string): Promise<string> {
+    // Earlier requests may have put a folder where a file was, or the reverse.
+    for (const path of Object.keys(FILES)) await removeFolder(join(stack.share, path.split('/')[0]));
     await writeTree(stack.share, FILES);
     await copyFile(song, join(stack.share, 'tune.wav'));
     const params = { path: '/tune.wav', quality: 'low' };
