@@ -10,7 +10,7 @@ import { IS_FULL_RUN } from '../support/fullRun.ts';
 import { generateSong } from '../support/generateMedia.ts';
 import { bearer, sendRaw } from '../support/rawHttp.ts';
 import { openControlSocket } from '../support/scriptedAgent.ts';
-import { bodyOf, startStack, writeTree, type Stack } from '../support/stack.ts';
+import { bodyOf, removeFolder, startStack, writeTree, type Stack } from '../support/stack.ts';
 import { damaged, FILES, ROUTES, TUS } from './malformedRequests.ts';
 
 const RUNS = { numRuns: IS_FULL_RUN ? 1_000 : 60 };
