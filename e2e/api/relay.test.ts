@@ -147,6 +147,14 @@ describe('what reaches the client', () => {
         expect(await refusalOf(request('/files'))).toBe('404 device_unreachable');
     });
 
+    test('an answer that may not be stored, if it asked for one', async () => {
+        answer = (_request, response) => response.writeHead(200, { 'cache-control': 'private' }).end();
+        const cacheRuleFor = async (headers = {}) =>
+            (await request('/files', { headers })).headers.get('cache-control');
+        expect(await cacheRuleFor()).toBe('private');
+        expect(await cacheRuleFor({ 'cache-control': 'no-store' })).toBe('no-store, private');
+    });
+
     test('a failure for a cut answer of unknown length', async () => {
         const arrival = nextArrival();
         const pending = request('/preview');

@@ -36,7 +36,7 @@ export function runExchange(socket: Duplex, { request, response, toAgent, device
             const { statusCode = 0 } = answer;
             if (!isRelayable(statusCode)) return abandon();
             resolve(true);
-            response.writeHead(statusCode, headersForClient(answer.headers, deviceBase));
+            response.writeHead(statusCode, headersForClient(answer.headers, request.headers, deviceBase));
             // A cut answer must not look complete.
             answer.once('error', () => response.destroy());
             pipeAndFree(answer, response);

@@ -23,12 +23,20 @@ export function headersForAgent(fromClient: IncomingHttpHeaders): IncomingHttpHe
     return pick(fromClient, TO_AGENT);
 }
 
-export function headersForClient(fromAgent: IncomingHttpHeaders, deviceBase: string): IncomingHttpHeaders {
+export function headersForClient(
+    fromAgent: IncomingHttpHeaders,
+    fromClient: IncomingHttpHeaders,
+    deviceBase: string,
+): IncomingHttpHeaders {
     const headers: IncomingHttpHeaders = {
         'cache-control': 'private, no-cache',
         ...pick(fromAgent, TO_CLIENT),
         ...INERT_CONTENT,
     };
+    // A phone's URL cache would keep the answer on disk together with its request, token included.
+    if (fromClient['cache-control']?.includes('no-store')) {
+        headers['cache-control'] = `no-store, ${headers['cache-control']}`;
+    }
     // The web app's policy trusts any script of its own origin.
     if (/(java|ecma|j|live)script/i.test(headers['content-type'] ?? '')) headers['content-type'] = 'text/plain';
 
