@@ -1,7 +1,7 @@
 import { bundleApp } from './setUp/appBundles.ts';
 import { bundleCommand } from './setUp/commandBundle.ts';
 import { installPackages } from './setUp/packages.ts';
-import { provideDebianProgram, provideProgram } from './setUp/programs.ts';
+import { MAY_INSTALL_FROM_DEBIAN, provideDebianProgram, provideProgram } from './setUp/programs.ts';
 import { run } from './setUp/tools.mjs';
 
 const CHECKS: Record<string, () => void | Promise<void>> = {
@@ -30,6 +30,8 @@ await installPackages('all');
 await bundleCommand();
 await provideProgram('ffmpeg');
 if (!process.env.NFA_CHROMIUM) provideDebianProgram('chromium');
+// Without it, the hosting test skips.
+if (MAY_INSTALL_FROM_DEBIAN) provideDebianProgram('nginx', 'nginx-light');
 
 const failed: string[] = [];
 for (const [name, check] of Object.entries(CHECKS)) {
