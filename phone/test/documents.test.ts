@@ -10,6 +10,9 @@ beforeAll(async () => {
             'letter.docx': docx(['Dear all']),
             'cut.docx': 'PK',
             'manual.pdf': pdf(),
+            'notepad.txt': Buffer.from('\ufeffGrüße', 'utf16le'),
+            'old.txt': Buffer.from('Grüße', 'latin1'),
+            'spoilt.txt': Buffer.concat([Buffer.from('Grüße'), Buffer.of(0xc3)]),
             'long.log': Buffer.alloc(3e6),
         },
     });
@@ -51,4 +54,13 @@ test('a locked PDF says so', async () => {
 test('an oversized text file says so', async () => {
     await open(/^long/);
     await screen.findByText('This document is too large to preview');
+});
+
+test.each([
+    ['UTF-16', /^notepad/],
+    ['a Windows code page', /^old/],
+    ['UTF-8 that is cut short', /^spoilt/],
+])('a text file in %s shows its letters', async (_encoding, row) => {
+    await open(row);
+    expect(await screen.findByText(/^Grüße/)).toBeOnTheScreen();
 });

@@ -4,10 +4,13 @@ import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { MIB } from '@nfa/common';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { pdf } from '../../e2e/support/generateDocuments.ts';
 import { linkDevice, register } from '../../e2e/support/stack.ts';
-import { File, setFreeBytes } from './mocks/expo-file-system';
+import { link } from './mocks/axios';
+import { File, Paths, setFreeBytes } from './mocks/expo-file-system';
 import { shareAsync } from './mocks/expo-sharing';
+import { keptOutOfIcloud } from './mocks/react-native-blob-util';
 import { chooseFromMenu, goToTab, openDevice, press, quitApp, startStack, switchNetwork } from './support/app';
 
 const MANUAL = pdf(10_000_000);
@@ -19,7 +22,13 @@ let stack;
 let download;
 beforeEach(async () => {
     stack = await startStack({
-        files: { 'manual.pdf': MANUAL, 'archive.zip': ARCHIVE, '50% #1.txt': 'Grüße', 'empty.txt': '' },
+        files: {
+            'manual.pdf': MANUAL,
+            'archive.zip': ARCHIVE,
+            '50% #1.txt': 'Grüße',
+            'empty.txt': '',
+            'Sale [20% off].pdf': pdf(),
+        },
     });
     download = jest.spyOn(File, 'downloadFileAsync');
 });
@@ -143,4 +152,28 @@ test('Open in hands over a file that is not saved under its real name', async ()
     await openDevice(stack);
     const uri = await handedOff(/^50%/);
     expect([basename(fileURLToPath(uri)), bytesAt(uri).toString()]).toEqual(['50% #1.txt', 'Grüße']);
+    expect(shareAsync.mock.calls[0][1].mimeType).toBe(Platform.OS === 'ios' ? undefined : 'text/plain');
+});
+
+test('B1: a PDF with brackets and a percent sign in its name is saved and opens, and stays out of iCloud', async () => {
+    await openDevice(stack);
+    await saveOffline(/^Sale/);
+    await screen.findByText(/^1 file/);
+    await press(/^Sale/);
+
+    const { uri } = (await screen.findByTestId('pdf')).children[0].props.source;
+    // react-native-pdf decodes the address in JavaScript, and on iOS once more.
+    const opened = Platform.OS === 'ios' ? decodeURIComponent(fileURLToPath(uri)) : fileURLToPath(uri);
+    expect(readFileSync(opened, 'latin1')).toMatch(/^%PDF/);
+    expect([...keptOutOfIcloud]).toEqual(Platform.OS === 'ios' ? [fileURLToPath(Paths.document.uri)] : []);
+});
+
+test('a page that a proxy sends in the file’s place is never saved as the file', async () => {
+    let pages = 0;
+    link.carry = async (config, send) =>
+        config.headers.Range && pages++ === 0 ? { status: 200, headers: {}, data: 'Back soon', config } : send();
+    await openDevice(stack);
+    await saveOffline(/^50%/);
+    await screen.findByText(/^1 file/);
+    expect(bytesAt(await handedOff(/^50%/)).toString()).toBe('Grüße');
 });

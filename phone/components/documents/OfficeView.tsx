@@ -22,6 +22,9 @@ export function OfficeView({ title, source, onError }: OfficeViewProps): ReactEl
             setSupportMultipleWindows={false}
             allowsLinkPreview={false}
             onError={onError}
+            // The system ends a web view that takes too much memory, which leaves it blank.
+            onContentProcessDidTerminate={onError}
+            onRenderProcessGone={onError}
         />
     );
 }

@@ -1,6 +1,6 @@
 import type { DocumentProblem } from '@nfa/common';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -14,7 +14,8 @@ export function PdfView({ uri, onProblem }: PdfViewProps): ReactElement {
     return (
         <View testID="pdf" style={styles.pages}>
             <Pdf
-                source={{ uri }}
+                // On iOS the address is decoded twice, and a name with a lone % would then crash the app.
+                source={{ uri: Platform.OS === 'ios' ? uri.replaceAll('%25', '%2525') : uri }}
                 trustAllCerts={false}
                 // Both platforms tell a locked file only by this word in the message.
                 onError={(error) =>

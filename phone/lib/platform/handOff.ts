@@ -1,5 +1,6 @@
 import { baseName } from '@nfa/common';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { localFiles, type LocalPath } from './localFiles';
 
 export interface HandOff {
@@ -18,5 +19,9 @@ export async function handOff({ path, name, mimeType }: HandOff): Promise<void> 
         await localFiles.remove(NAMED_COPIES);
         await localFiles.copyIn(await localFiles.uriOf(path), named);
     }
-    await shareAsync(await localFiles.uriOf(named), { mimeType, dialogTitle: name });
+    // Given a type, iOS adds its own spelling of the extension: `a.jpg.jpeg`.
+    await shareAsync(await localFiles.uriOf(named), {
+        mimeType: Platform.select({ android: mimeType }),
+        dialogTitle: name,
+    });
 }

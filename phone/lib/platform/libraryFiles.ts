@@ -49,8 +49,13 @@ export async function isInCloud(assetId: string): Promise<boolean> {
     return Platform.OS === 'ios' && (await new Asset(assetId).getIsInCloud().catch(nullIfGone)) === true;
 }
 
-export async function openLibraryAsset(assetId: string, name: string): Promise<OpenAsset | null> {
+export async function openLibraryAsset(
+    assetId: string,
+    name: string,
+    confirmNetwork: () => Promise<void>,
+): Promise<OpenAsset | null> {
     const asset = new Asset(assetId);
+    await confirmNetwork();
     const original = await fileOf(asset, AssetUriVersion.ORIGINAL).catch(nullIfGone);
     if (!original) return null;
     const { stem, extension } = splitExtension(name);
@@ -58,8 +63,12 @@ export async function openLibraryAsset(assetId: string, name: string): Promise<O
     if (Platform.OS !== 'ios') return { files, close() {} };
 
     const subtypes = await asset.getMediaSubtypes();
+    await confirmNetwork();
     // The original of a slow-motion video has every frame.
     const edited = subtypes.includes(MediaSubtype.HIGH_FRAME_RATE) ? null : await editedFileOf(asset, original);
     if (edited) files.push(assetFileOf(edited, `${stem}_edited${edited.extension}`));
-    return subtypes.includes(MediaSubtype.LIVE_PHOTO) ? withLiveVideo(asset, files, stem) : { files, close() {} };
+    if (!subtypes.includes(MediaSubtype.LIVE_PHOTO)) return { files, close() {} };
+
+    await confirmNetwork();
+    return withLiveVideo(asset, files, stem);
 }

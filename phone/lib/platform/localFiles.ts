@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import { plainPathOf } from './plainPath';
 
@@ -17,7 +18,7 @@ export interface LocalFiles {
     /** Null where there is no such file. */
     sizeOf(path: LocalPath): Promise<number | null>;
     list(folder: LocalPath): Promise<LocalFile[]>;
-    readText(path: LocalPath): Promise<string>;
+    readBytes(path: LocalPath): Promise<Uint8Array>;
     copyIn(uri: string, to: LocalPath): Promise<void>;
     move(from: LocalPath, to: LocalPath): Promise<void>;
     /** Uses each piece up as it goes, so that the whole never takes twice its size. */
@@ -29,12 +30,20 @@ export interface LocalFiles {
 
 const FILES_LISTED_BETWEEN_FRAMES = 200;
 
-function uriAt(path: LocalPath): string {
+/** Not `Paths.join`, which leaves `[`, `]` and `^` as they are: Android refuses such an address. */
+export function uriAt(path: LocalPath): string {
     const [area, ...names] = path.split('/');
-    return Paths.join(area === 'kept' ? Paths.document : Paths.cache, ...names);
+    return (area === 'kept' ? Paths.document : Paths.cache).uri + names.map(encodeURIComponent).join('/');
+}
+
+/** These files are private, and their records stay behind, so a restored copy could be neither seen nor deleted. */
+function keepOutOfIcloud(): void {
+    // The next write asks again.
+    ReactNativeBlobUtil.ios.excludeFromBackupKey(plainPathOf(Paths.document.uri)).catch(() => undefined);
 }
 
 export function writableFileAt(path: LocalPath): File {
+    if (Platform.OS === 'ios' && path.startsWith('kept/')) keepOutOfIcloud();
     const file = new File(uriAt(path));
     file.parentDirectory.create({ intermediates: true, idempotent: true });
     return file;
@@ -65,7 +74,7 @@ export const localFiles: LocalFiles = {
         return files;
     },
 
-    readText: (path) => new File(uriAt(path)).text(),
+    readBytes: (path) => new File(uriAt(path)).bytes(),
     copyIn: (uri, to) => new File(uri).copy(writableFileAt(to), { overwrite: true }),
     move: (from, to) => new File(uriAt(from)).move(writableFileAt(to), { overwrite: true }),
 

@@ -34,7 +34,7 @@ export const localFiles: LocalFiles = {
         return files;
     },
 
-    readText: async (path) => (await fileAt(path)).text(),
+    readBytes: async (path) => new Uint8Array(await (await fileAt(path)).arrayBuffer()),
 
     async copyIn(uri, to) {
         await (await fetch(uri)).body?.pipeTo(await writableAt(to));

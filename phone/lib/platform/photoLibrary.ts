@@ -13,7 +13,8 @@ import {
 } from 'expo-media-library';
 import { Linking, Platform } from 'react-native';
 import { isInCloud, openLibraryAsset } from './libraryFiles';
-import { forgetPickedCopy, isPickedCopy, openPickedCopy, pickAssets, pickedCopyUri } from './photoPicker';
+import { uriAt } from './localFiles';
+import { forgetPickedCopy, isPickedCopy, openPickedCopy, pickAssets } from './photoPicker';
 
 /** `limited` is the system's "selected photos". */
 export type LibraryAccess = 'all' | 'limited' | 'denied' | 'unasked';
@@ -69,8 +70,8 @@ export interface PhotoLibrary {
     forgetPicked(assetId: string): Promise<void>;
     previewUri(assetId: string): string | null;
     isInCloud(assetId: string): Promise<boolean>;
-    /** May download from iCloud, so only under the Wi-Fi rule. */
-    open(assetId: string, name: string): Promise<OpenAsset | null>;
+    /** Each of the asset's files may come from iCloud, so `confirmNetwork` is awaited before each. */
+    open(assetId: string, name: string, confirmNetwork: () => Promise<void>): Promise<OpenAsset | null>;
     /** Only with access, since iOS would ask for it. Returns the way to stop. */
     watch(onChange: () => void): () => void;
 }
@@ -125,9 +126,10 @@ export const photoLibrary: PhotoLibrary = {
 
     pick: pickAssets,
     forgetPicked: forgetPickedCopy,
-    previewUri: (id) => (isPickedCopy(id) ? pickedCopyUri(id) : id),
+    previewUri: (id) => (isPickedCopy(id) ? uriAt(id) : id),
     isInCloud: async (id) => !isPickedCopy(id) && isInCloud(id),
-    open: async (id, name) => (isPickedCopy(id) ? openPickedCopy(id, name) : openLibraryAsset(id, name)),
+    open: async (id, name, confirmNetwork) =>
+        isPickedCopy(id) ? openPickedCopy(id, name) : openLibraryAsset(id, name, confirmNetwork),
 
     watch(onChange) {
         const subscription = addListener(onChange);

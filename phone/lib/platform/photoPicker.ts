@@ -7,7 +7,7 @@ import {
 import { Asset } from 'expo-media-library';
 import { Platform } from 'react-native';
 import { assetFileOf } from './libraryFiles';
-import { localFiles, writableFileAt, type LocalPath } from './localFiles';
+import { localFiles, uriAt, writableFileAt, type LocalPath } from './localFiles';
 import { discardFile } from './outgoingFiles';
 import type { LibraryAsset, OpenAsset } from './photoLibrary';
 import { randomId } from './randomId';
@@ -19,12 +19,8 @@ export function isPickedCopy(assetId: string): assetId is LocalPath {
     return assetId.startsWith(COPIES);
 }
 
-export function pickedCopyUri(path: LocalPath): string {
-    return writableFileAt(path).uri;
-}
-
 export function openPickedCopy(path: LocalPath, name: string): OpenAsset | null {
-    const file = writableFileAt(path);
+    const file = new File(uriAt(path));
     return file.exists ? { files: [assetFileOf(file, name)], close() {} } : null;
 }
 

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { Platform } from 'react-native';
 
 // expo-file-system over real files, in a folder that is made at its first use.
 const ROOMY = 64e9;
@@ -27,6 +28,9 @@ function area(name) {
 }
 
 function plainPathOf(first, ...names) {
+    // As java.net.URI does.
+    if (Platform.OS === 'android' && typeof first === 'string' && /[[\]^| ]/.test(first))
+        throw new Error('Illegal character in path');
     return path.join(fileURLToPath(first.uri ?? first), ...names);
 }
 
@@ -110,13 +114,14 @@ export class File extends Item {
         if (intermediates) fs.mkdirSync(path.dirname(this.plainPath), { recursive: true });
         fs.writeFileSync(this.plainPath, '', { flag: overwrite ? 'w' : 'wx' });
     }
-    text() {
-        return fs.promises.readFile(this.plainPath, 'utf8');
+    bytes() {
+        return fs.promises.readFile(this.plainPath);
     }
     write(content, { append = false } = {}) {
         return fs.promises.writeFile(this.plainPath, content, { flag: append ? 'a' : 'w' });
     }
     async digest(algorithm) {
+        if (Platform.OS === 'ios') throw new Error('This would hold the whole file in memory');
         const hash = createHash(algorithm.replace('-', ''));
         for await (const chunk of fs.createReadStream(this.plainPath)) hash.update(chunk);
         return hash.digest('hex');
@@ -141,7 +146,6 @@ export const Paths = {
     get availableDiskSpace() {
         return freeBytes;
     },
-    join: (...parts) => new Item(...parts).uri,
     info(...parts) {
         const { stats } = new Item(...parts);
         return { exists: stats !== undefined, isDirectory: stats?.isDirectory() ?? null };

@@ -18,6 +18,7 @@ export interface Shot {
     name: string;
     bytes: Bytes;
     creationTime?: number | null;
+    modificationTime?: number;
     albums?: string[];
     /** Left out of the "selected photos". */
     isUnselected?: boolean;
@@ -69,7 +70,7 @@ export function addShot(shot: Shot, { isAnnounced = true } = {}) {
         ? `ph://${randomUUID().toUpperCase()}/L0/001`
         : `content://media/external/${collection}/media/${clock}`;
     const file = write(`${clock}/${shot.name}`, shot.bytes);
-    shots.set(id, { creationTime: clock, albums: ['Camera'], ...shot, id, path: file, modificationTime: clock });
+    shots.set(id, { creationTime: clock, modificationTime: clock, albums: ['Camera'], ...shot, id, path: file });
     if (isAnnounced) announce();
     return id;
 }

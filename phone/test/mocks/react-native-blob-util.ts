@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import http from 'node:http';
 import { text } from 'node:stream/consumers';
@@ -22,7 +23,10 @@ type Hook = (request: SentRequest) => unknown;
 /** Every request so far. A test's hook may wait, to hold one, or throw, to break it. */
 export const wire: { requests: SentRequest[]; atStart?: Hook; halfWay?: Hook; atReply?: Hook } = { requests: [] };
 
+export const keptOutOfIcloud = new Set<string>();
+
 export function resetMock() {
+    keptOutOfIcloud.clear();
     Object.assign(wire, { requests: [], atStart: undefined, halfWay: undefined, atReply: undefined });
 }
 
@@ -96,7 +100,12 @@ function fetchWith({ wifiOnly = false }, method, url, headers, body) {
 export default {
     config: (options) => ({ fetch: (...request) => fetchWith(options, ...request) }),
     wrap: (path: string) => FILE_PREFIX + path,
+    ios: { excludeFromBackupKey: async (path: string) => void keptOutOfIcloud.add(path) },
     fs: {
+        hash: async (path: string, algorithm: string) =>
+            createHash(algorithm)
+                .update(await fs.promises.readFile(path))
+                .digest('hex'),
         async slice(source: string, destination: string, start: number, end: number) {
             await pipeline(fs.createReadStream(source, { start, end: end - 1 }), fs.createWriteStream(destination));
             return destination;
