@@ -5,5 +5,6 @@ export const backgroundRuns = { setWanted: nothing };
 export const gatewayAddress = { initial: '' };
 export const notifications = { show: nothing };
 export const onForeground = () => nothing;
+export const onSuspension = () => nothing;
 export const secrets = { write: nothing, remove: nothing };
 export const showToast = nothing;

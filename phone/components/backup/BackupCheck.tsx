@@ -26,9 +26,15 @@ export function BackupCheck({ backup }: { backup: DeviceBackup }): ReactElement 
     const [progress, setProgress] = useState<number | null>(null);
     const [result, setResult] = useState<string>();
     const running = useRef<AbortController>(null);
-    useEffect(() => () => running.current?.abort(), []);
+    useEffect(() => {
+        running.current = new AbortController();
+        // Nobody asked for this one, so a device that is out of reach is no error.
+        backup.spotCheck(running.current.signal).catch(() => undefined);
+        return () => running.current?.abort();
+    }, [backup]);
 
     const check = async (): Promise<void> => {
+        running.current?.abort();
         const { signal } = (running.current = new AbortController());
         setProgress(0);
         try {

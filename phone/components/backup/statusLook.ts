@@ -17,8 +17,11 @@ export interface StatusLook {
     action?: Action;
 }
 
-// iOS keeps these from the library's queries.
-const UNSEEN = Platform.OS === 'ios' ? ' Hidden photos and the unpicked shots of a burst are not included.' : '';
+// expo-media-library has no way to reach these.
+const UNSEEN =
+    Platform.OS === 'ios'
+        ? ' Hidden photos, the unpicked shots of a burst and the second file of a RAW+JPEG pair are not included.'
+        : '';
 
 function emptyLook(backup: DeviceBackup): StatusLook {
     const { folders } = photoLibrary;

@@ -67,7 +67,12 @@ async function sendOnce(request: FileRequest, wifiOnly: boolean): Promise<FileAn
 export const uploader: Uploader = {
     // OkHttp runs five calls to one host.
     parallelRequests: Platform.OS === 'android' ? 5 : 10,
-    sha256: (uri) => new File(uri).digest('SHA-256'),
+    // On iOS `digest` frees nothing that it has read until it ends, so a long video would get the app killed.
+    // On Android it is `hash` that never closes the file.
+    sha256: (uri) =>
+        Platform.OS === 'ios'
+            ? ReactNativeBlobUtil.fs.hash(plainPathOf(uri), 'sha256')
+            : new File(uri).digest('SHA-256'),
 
     async slice(uri, start, end) {
         const piece = newOutgoingFile();

@@ -148,6 +148,19 @@ test('U5: a photo deleted on the device stays deleted until it is resent, and de
     expect(phone.status().phase).toBe('complete');
 });
 
+test('U5: a touched photo that turns out to be gone from the device stops counting, and a moved one does not', async () => {
+    const ids = ['gone', 'moved'].map((name) => addShot({ name: `${name}.jpg`, bytes: `touched and ${name}` }));
+    const phone = await startPhone();
+    await phone.backUp();
+    fs.rmSync(onDevice('gone.jpg'));
+    fs.renameSync(onDevice('moved.jpg'), onDevice('..', 'moved.jpg'));
+    for (const id of ids) changeShot(id);
+    await phone.backup.run();
+
+    expect(phone.status()).toEqual({ phase: 'incomplete', line: '1 of 2 backed up' });
+    expect(wire.requests).toHaveLength(2);
+});
+
 test('a check notices a file that was damaged on the device, and resending keeps both', async () => {
     addShot({ name: 'a.jpg', bytes: 'sound bytes' });
     const phone = await startPhone();

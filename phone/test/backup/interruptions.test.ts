@@ -1,11 +1,12 @@
 import fs from 'node:fs';
 import { LIMITS } from '@nfa/common';
+import { Platform } from 'react-native';
 import { call, linkDevice, register, signIn } from '../../../e2e/support/stack.ts';
 import { addShot, fileOfShot, library } from '../mocks/expo-media-library';
 import { tray } from '../mocks/expo-notifications';
 import { wire } from '../mocks/react-native-blob-util';
 import NetInfo from '../mocks/@react-native-community/netinfo';
-import { quitApp, switchNetwork } from '../support/app';
+import { moveApp, quitApp, switchNetwork } from '../support/app';
 import {
     bytesSent,
     deviceFiles,
@@ -46,6 +47,21 @@ test('U8: after an hour with the device away, backup finishes without a tap and 
     jest.advanceTimersByTime(30_000);
     await until(() => expect(phone.status().phase).toBe('complete'));
     expect(phone.tasks()).toMatchObject([{ attempts: 0 }, { attempts: 0 }]);
+});
+
+test('U8: a connection that iOS cuts because the app left the front uses no attempt', async () => {
+    addShot({ name: 'a.jpg', bytes: 'cut by the system' });
+    wire.halfWay = async () => {
+        if (wire.requests.length > 1) return;
+        await moveApp('background');
+        await moveApp('active');
+        throw new Error('The network connection was lost.');
+    };
+    const phone = await startPhone();
+    await phone.switchOn();
+
+    await until(() => expect(phone.tasks()).toMatchObject([{ state: 'done' }]));
+    expect(phone.tasks()[0].attempts).toBe(Platform.OS === 'ios' ? 0 : 1);
 });
 
 test('U8: one bad file blocks no other, fails after three retries, and is tried again by the next run', async () => {

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { Platform } from 'react-native';
-import { addShot, changeShot, deleteShot, leftInTemporaryFolder, library } from '../mocks/expo-media-library';
+import { setNetwork } from '../mocks/@react-native-community/netinfo';
+import { addShot, Asset, changeShot, deleteShot, leftInTemporaryFolder, library } from '../mocks/expo-media-library';
 import { wire } from '../mocks/react-native-blob-util';
 import { quitApp } from '../support/app';
 import { deviceFiles, filesInAppFolders, holdRequests, onDevice, shareOneDevice, startPhone, until } from './phone';
@@ -76,6 +77,22 @@ const LIVE = { name: 'IMG_1.HEIC', bytes: 'still', liveVideo: 'motion' };
 
         expect(Object.keys(deviceFiles())).toHaveLength(10);
         expect(Math.max(...ahead)).toBe(2);
+    });
+
+    test('U15: leaving Wi-Fi while an original comes from iCloud starts no download of its edit or Live video', async () => {
+        addShot({ ...LIVE, edited: 'cropped', isInCloud: true });
+        const { getUri } = Asset.prototype;
+        const fetches = jest.spyOn(Asset.prototype, 'getUri').mockImplementationOnce(function (options) {
+            setNetwork('cellular');
+            return getUri.call(this, options);
+        });
+        const videoFetches = jest.spyOn(Asset.prototype, 'getLivePhotoVideoUri');
+        const phone = await startPhone();
+        await phone.backUp();
+
+        expect(phone.status().line).toBe('Waiting for Wi-Fi, 1 photo');
+        expect(fetches).toHaveBeenCalledTimes(1);
+        expect(videoFetches).not.toHaveBeenCalled();
     });
 
     test('an album that was deleted keeps no other back, and is reported', async () => {

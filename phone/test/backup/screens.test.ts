@@ -61,6 +61,19 @@ describe('Backup', () => {
         expect(wire.requests).toHaveLength(3);
     });
 
+    test('after the device’s disk was emptied, the screen notices without being asked', async () => {
+        for (let shot = 0; shot < 20; shot++) addShot({ name: `${shot}.jpg`, bytes: `on the old disk ${shot}` });
+        await (await startPhone()).backUp();
+        await quitApp();
+        fs.rmSync(onDevice(), { recursive: true });
+        await openScreen('Backup');
+
+        await sees('0 of 20 backed up');
+        await press('Resend missing');
+        await sees('20 of 20 backed up');
+        expect(Object.keys(deviceFiles())).toHaveLength(20);
+    });
+
     test('U11: with "selected photos" those are backed up, and the screen says that the others are not', async () => {
         addShot({ name: 'selected.jpg', bytes: 'selected' });
         addShot({ name: 'other.jpg', bytes: 'other', isUnselected: true });

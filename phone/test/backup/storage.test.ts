@@ -1,8 +1,11 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { ANDROID_RECORDS_MB } from '../../app.config';
 import AsyncStorage, { storedRows } from '../mocks/@react-native-async-storage/async-storage';
+import { File, Paths } from '../mocks/expo-file-system';
 import { addShot, library, Query } from '../mocks/expo-media-library';
-import { quitApp } from '../support/app';
+import { keychain } from '../mocks/expo-secure-store';
+import { goToTab, launchApp, press, quitApp } from '../support/app';
 import { deviceFiles, home, shareOneDevice, startPhone } from './phone';
 import firstFormat from './storedRows.json';
 
@@ -12,17 +15,38 @@ const CACHED_LISTS_BYTES = 15e6;
 
 shareOneDevice();
 
-test('rows of the first format open: the settings and the ledger hold, and an interrupted upload goes on', async () => {
+function storeFirstFormat() {
+    const modificationTime = 1705060800000;
     const names = {
+        GATEWAY: home.stack.url,
         ACCOUNT: home.stack.account.id,
         DEVICE: home.stack.deviceId,
         FOLDER: home.folder,
-        SENT: addShot({ name: 'sent.jpg', bytes: 'sent' }),
-        DELETED: addShot({ name: 'deleted.jpg', bytes: 'deleted' }),
+        SENT: addShot({ name: 'sent.jpg', bytes: 'sent', modificationTime }),
+        DELETED: addShot({ name: 'deleted.jpg', bytes: 'deleted', modificationTime }),
         PICKED: addShot({ name: 'picked.jpg', bytes: 'picked', albums: ['Other'] }),
     };
     const rows = JSON.parse(JSON.stringify(firstFormat).replace(/[A-Z]{4,}/g, (name) => names[name]));
     for (const [key, value] of Object.entries(rows)) storedRows.set(key, JSON.stringify(value));
+}
+
+test('rows of the first format open: the sign-in and the settings hold, and a saved file is found', async () => {
+    storeFirstFormat();
+    keychain.items.set('sessionToken', { value: home.stack.account.sessionToken });
+    const saved = new File(Paths.document, 'saved/first/file/to do.txt');
+    saved.create({ intermediates: true });
+    await saved.write('Bread');
+    await launchApp();
+    await fireEvent.press(await screen.findByTestId(`device-${home.stack.deviceId}`));
+    await goToTab('Saved');
+    await press(/^to do/);
+
+    expect(await screen.findByText('Bread')).toBeOnTheScreen();
+    expect(require('@/lib/services/settings').settingsStore.getState()).toMatchObject(firstFormat.settings);
+});
+
+test('rows of the first format open: the backup choices and the ledger hold, and an interrupted upload goes on', async () => {
+    storeFirstFormat();
     const phone = await startPhone();
     await phone.engine.runAll();
 

@@ -29,6 +29,11 @@ export class Failure extends Error {
         return new Failure('cancelled', 'Cancelled');
     }
 
+    /** A success that the device did not write, such as the sign-in page of a hotel's Wi-Fi. */
+    static strangeAnswer(): Failure {
+        return new Failure('internal', 'The server gave an unexpected answer');
+    }
+
     static ofResponse(status: number, body: unknown): Failure {
         const parsed = errorBodySchema.safeParse(body);
         if (parsed.success) {

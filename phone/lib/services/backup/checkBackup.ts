@@ -13,6 +13,8 @@ export interface LedgerCheck {
     missing: number;
 }
 
+const SAMPLE_SIZE = 16;
+
 type Row = [id: string, entry: LedgerEntry];
 
 async function notHeld(rows: Row[], check: DeviceCheck): Promise<Row[]> {
@@ -20,6 +22,14 @@ async function notHeld(rows: Row[], check: DeviceCheck): Promise<Row[]> {
     // Only the bytes matter here, whatever they are called by now.
     const findings = await check.ask(files.map(({ size, sha256 }) => ({ name: 'any', size, sha256 })));
     return [...new Set(files.filter((_, index) => !findings[index]?.storedAt).map(({ row }) => row))];
+}
+
+/** Asks for a few files from all over the ledger, which is enough to notice an emptied or replaced disk. */
+export async function isSampleHeld(ledger: Ledger, { deviceId }: BackupConfig, signal: AbortSignal): Promise<boolean> {
+    const rows = ledger.entries().filter(([, { isMissing }]) => !isMissing);
+    const step = Math.ceil(rows.length / SAMPLE_SIZE);
+    const sample = rows.filter((_, index) => (rows.length - 1 - index) % step === 0);
+    return (await notHeld(sample, new DeviceCheck(deviceId, ROOT_PATH, signal))).length === 0;
 }
 
 /** Asks the device for every hash in the ledger, and marks the assets that it no longer holds. */

@@ -10,7 +10,7 @@ import type { UploadQueue } from '../uploads/uploadQueue';
 import { isFinished, isUnderWay, newUploadTask, type UploadTask } from '../uploads/uploadTask';
 import { defaultConfig, type BackupChoices, type BackupConfig } from './backupConfig';
 import { canRead, type BackupState } from './backupState';
-import { checkLedger, type CheckOptions, type LedgerCheck } from './checkBackup';
+import { checkLedger, isSampleHeld, type CheckOptions, type LedgerCheck } from './checkBackup';
 import { openLedger, recordDelivery, type Ledger } from './ledger';
 import { Rescans } from './rescans';
 import { resultOf } from './runResult';
@@ -96,6 +96,12 @@ export class DeviceBackup {
         } finally {
             await this.#rescans.request();
         }
+    }
+
+    /** Runs the whole check only if a sample gives cause. */
+    async spotCheck(signal: AbortSignal): Promise<void> {
+        if (await isSampleHeld(await this.#openLedger(), this.config, signal)) return;
+        await this.check({ signal, onProgress: () => undefined });
     }
 
     async resendMissing(): Promise<void> {

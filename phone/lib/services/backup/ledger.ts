@@ -7,7 +7,7 @@ export interface LedgerEntry {
     /** The asset's modified time as the scan saw it, before its bytes were read: a later change then shows. */
     modifiedAt: number;
     files: [size: number, sha256: string][];
-    /** A check found that the device no longer holds all of it. */
+    /** The device was found no longer to hold all of it. */
     isMissing?: true;
 }
 
@@ -24,7 +24,7 @@ export function recordDelivery(
     delivery: Delivery,
 ): LedgerEntry {
     const entry: LedgerEntry = { modifiedAt, files: delivery.map(({ size, sha256 }) => [size, sha256]) };
-    if (ledger.get(localAssetId)?.isMissing && delivery.some(({ storedAt }) => !storedAt)) entry.isMissing = true;
+    if (delivery.some(({ storedAt }) => !storedAt)) entry.isMissing = true;
     ledger.set(localAssetId, entry);
     return entry;
 }

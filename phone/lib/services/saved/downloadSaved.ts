@@ -28,7 +28,9 @@ async function currentVersion(entry: FileEntry, signal: AbortSignal): Promise<Ve
     try {
         // Not HEAD, whose refusals have no body to tell a missing file from a missing device.
         const { headers } = await send({ ...sourceOf(entry), headers: { Range: 'bytes=0-0' }, signal });
-        return { etag: String(headers.etag), size: Number(String(headers['content-range']).split('/')[1] ?? 0) };
+        const size = Number(String(headers['content-range']).split('/')[1]);
+        if (Number.isNaN(size)) throw Failure.strangeAnswer();
+        return { etag: String(headers.etag), size };
     } catch (error) {
         if (Failure.from(error).code === 'range_not_satisfiable') return { etag: '', size: 0 };
         throw error;

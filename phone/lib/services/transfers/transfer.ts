@@ -1,4 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from '@nfa/common';
+import { onSuspension } from '@/lib/platform/foreground';
 import { send } from '../api/client';
 import { Failure } from '../api/failure';
 import { recheckNetwork } from '../connection';
@@ -50,6 +51,8 @@ export class Transfer {
             clearTimeout(watchdog);
             watchdog &&= setTimeout(stop, REQUEST_TIMEOUT_MS + graceMs);
         };
+        let wasSuspended = false;
+        const stopWatchingApp = onSuspension(() => (wasSuspended = true));
         this.signal.addEventListener('abort', stop);
         try {
             if (this.signal.aborted) throw Failure.cancelled();
@@ -61,12 +64,14 @@ export class Transfer {
             if (this.signal.aborted) throw Failure.cancelled();
             const hasStalled = controller.signal.aborted;
             if (error instanceof Failure && !hasStalled) throw error;
+            if (wasSuspended) throw Failure.ofOutage('offline');
             // If the device is out of reach this throws, and the queue holds. Otherwise the fault is this task's.
             await send({ deviceId: this.#options.deviceId, route: '/status', signal: this.signal });
             throw new Failure('internal', hasStalled ? 'The transfer stalled' : 'The transfer broke off');
         } finally {
             clearTimeout(watchdog);
             watchdog = undefined;
+            stopWatchingApp();
             this.signal.removeEventListener('abort', stop);
         }
     }

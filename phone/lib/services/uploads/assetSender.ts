@@ -1,4 +1,12 @@
-import { MESSAGES, splitExtension, takenAtOf, takenAtSchema, toAllowedName, withClashSuffix } from '@nfa/common';
+import {
+    MESSAGES,
+    ROOT_PATH,
+    splitExtension,
+    takenAtOf,
+    takenAtSchema,
+    toAllowedName,
+    withClashSuffix,
+} from '@nfa/common';
 import { photoLibrary, type OpenAsset } from '@/lib/platform/photoLibrary';
 import { uploader } from '@/lib/platform/uploader';
 import { Failure } from '../api/failure';
@@ -16,7 +24,7 @@ export interface Order extends Attempt, PlacementRules {
 }
 
 /** Each file of the asset, and where the device holds it: nowhere, if it was sent before and deleted there. */
-export type Delivery = (HashedFile & { storedAt: string | undefined })[];
+export type Delivery = (HashedFile & { storedAt: string | null })[];
 
 /** A name that was free a moment ago is lost only to another phone, so this is ample. */
 const MOST_LOST_NAMES = 5;
@@ -61,10 +69,9 @@ export class AssetSender {
     }
 
     async #openAndSend(order: Order): Promise<Delivery | null> {
-        const asset = await this.#opening.pass(turnOf(order), async () => {
-            await order.transfer.confirmNetwork();
-            return photoLibrary.open(order.task.localAssetId, order.task.fileName);
-        });
+        const asset = await this.#opening.pass(turnOf(order), () =>
+            photoLibrary.open(order.task.localAssetId, order.task.fileName, () => order.transfer.confirmNetwork()),
+        );
         if (!asset) return null;
         try {
             const files = await this.#hashing.pass(turnOf(order), () => this.#hash(asset, order.hashes));
@@ -75,7 +82,12 @@ export class AssetSender {
             ]);
             const storedAt = await this.#naming.pass({ ...turnOf(order), keys }, () => this.#store(order, files));
             if (asset.shortfall) throw new Failure('internal', asset.shortfall);
-            return files.map((file) => ({ ...file, storedAt: storedAt.get(file) }));
+            return await Promise.all(
+                files.map(async (file) => ({
+                    ...file,
+                    storedAt: storedAt.get(file) ?? (await this.#seek(order, file)),
+                })),
+            );
         } catch (error) {
             if (Failure.from(error).code === 'checksum_mismatch') order.hashes.clear();
             throw error;
@@ -97,11 +109,20 @@ export class AssetSender {
         return files;
     }
 
+    #checkOf(deviceId: string, folder: string): DeviceCheck {
+        const check = this.#checks.get(deviceId + folder) ?? new DeviceCheck(deviceId, folder, this.#signedOut);
+        this.#checks.set(deviceId + folder, check);
+        return check;
+    }
+
+    /** For a file that was sent before and has left the target folder: it may only have been moved. */
+    async #seek({ deviceId }: Order, { name, size, sha256 }: HashedFile): Promise<string | null> {
+        const [finding] = await this.#checkOf(deviceId, ROOT_PATH).ask([{ name, size, sha256 }]);
+        return finding?.storedAt ?? null;
+    }
+
     async #store(order: Order, files: HashedFile[]): Promise<Placement['storedAt']> {
-        const { deviceId, targetFolder } = order.task;
-        const check =
-            this.#checks.get(deviceId + targetFolder) ?? new DeviceCheck(deviceId, targetFolder, this.#signedOut);
-        this.#checks.set(deviceId + targetFolder, check);
+        const check = this.#checkOf(order.deviceId, order.task.targetFolder);
         for (let lowestSuffix = 0, lostNames = 0; ; lostNames++) {
             const placement = await place(files, check, order, lowestSuffix);
             try {

@@ -17,11 +17,6 @@ export const STILL_WORKING = 202;
 /** More than one, so that a call for which the device has to hash a film keeps no photo waiting. */
 const CALLS_AT_ONCE = 2;
 
-/** A success that the device did not write, such as the sign-in page of a hotel's Wi-Fi. */
-export function strangeAnswer(): Failure {
-    return new Failure('internal', 'The server gave an unexpected answer');
-}
-
 /** Asks the device what one folder holds. Questions that gather while calls are under way share the next. */
 export class DeviceCheck {
     readonly #deviceId: string;
@@ -73,7 +68,7 @@ export class DeviceCheck {
         });
         if (response.status === STILL_WORKING) return this.#call(files);
         const result = uploadCheckResultSchema.safeParse(response.data).data;
-        if (result?.files.length !== files.length) throw strangeAnswer();
+        if (result?.files.length !== files.length) throw Failure.strangeAnswer();
         return result;
     }
 }

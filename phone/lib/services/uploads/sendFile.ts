@@ -1,7 +1,8 @@
 import { fileEntrySchema, LIMITS, UPLOAD_HEADERS } from '@nfa/common';
 import { uploader, type Slice } from '@/lib/platform/uploader';
 import { send } from '../api/client';
-import { STILL_WORKING, strangeAnswer } from './deviceCheck';
+import { Failure } from '../api/failure';
+import { STILL_WORKING } from './deviceCheck';
 import type { Attempt, Uplink } from './uplink';
 import type { HashedFile } from './uploadTask';
 
@@ -35,7 +36,7 @@ export async function sendWhole(uplink: Uplink, attempt: Attempt, { file, fields
     const onProgress = (fraction: number): void => onSent(fraction * size);
     const body = await uplink.send(attempt, { method: 'POST', route: '/upload', uri, size, fields, onProgress });
     const entry = fileEntrySchema.safeParse(body).data;
-    if (entry?.size !== size) throw strangeAnswer();
+    if (entry?.size !== size) throw Failure.strangeAnswer();
     return entry.path;
 }
 
@@ -50,7 +51,7 @@ async function startOrResume(attempt: Attempt, { file, fields }: Shipment): Prom
         signal: attempt.transfer.signal,
     });
     const route = /\/uploads\/[^/]+$/.exec(String(headers.location))?.[0];
-    if (!route) throw strangeAnswer();
+    if (!route) throw Failure.strangeAnswer();
     return { route, offset: Number(headers['upload-offset'] ?? 0) };
 }
 
@@ -98,7 +99,7 @@ async function awaitVerdict(attempt: Attempt, route: string, size: number): Prom
     });
     if (response.status === STILL_WORKING) return awaitVerdict(attempt, route, size);
     const storedAt: unknown = response.headers[UPLOAD_HEADERS.storedAt];
-    if (typeof storedAt !== 'string') throw strangeAnswer();
+    if (typeof storedAt !== 'string') throw Failure.strangeAnswer();
     return decodeURIComponent(storedAt);
 }
 

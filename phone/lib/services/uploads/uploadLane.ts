@@ -23,11 +23,12 @@ export interface LanePolicy extends Required<LaneKey> {
 
 function outcomeOf({ fileName, hasSent }: UploadTask, delivery: Delivery | null): Partial<UploadTask> {
     if (!delivery) return { state: 'skipped', note: photoLibrary.goneReason, progress: 0 };
+    if (!hasSent && delivery.some((file) => !file.storedAt))
+        return { state: 'skipped', note: 'Backed up before, but no longer on the device', progress: 0 };
     const storedAt = delivery[0]?.storedAt;
-    const otherName = storedAt !== undefined && baseName(storedAt) !== fileName ? ` as ${baseName(storedAt)}` : '';
+    const otherName = storedAt && baseName(storedAt) !== fileName ? ` as ${baseName(storedAt)}` : '';
     if (hasSent) return { state: 'done', note: otherName ? `Stored${otherName}` : undefined, progress: 1 };
-    const note = storedAt === undefined ? 'Unchanged since it was backed up' : `Already on the device${otherName}`;
-    return { state: 'skipped', note, progress: 1 };
+    return { state: 'skipped', note: `Already on the device${otherName}`, progress: 1 };
 }
 
 /** One device's manual uploads, or its backup, in the queue. */
