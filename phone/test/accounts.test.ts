@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { call, signIn } from '../../e2e/support/stack.ts';
 import { storedRows } from './mocks/@react-native-async-storage/async-storage';
+import { link } from './mocks/axios';
 import { keychain } from './mocks/expo-secure-store';
 import {
     answerDialog,
@@ -52,6 +53,16 @@ test('Acceptance 1: registering on a fresh install lands on Devices with the emp
 test('an address that is taken is refused, whatever its case and spaces', async () => {
     await registerWith(' Owner@Example.org ');
     expect(await screen.findByText('Account already exists')).toBeVisible();
+});
+
+test.each([
+    ['a new account is signed in to', 'lost@example.org', 'No devices linked yet'],
+    ['another’s address is still refused', 'owner@example.org', 'Account already exists'],
+])('when the reply to Register is lost, %s', async (_outcome, email, shown) => {
+    let calls = 0;
+    link.carry = (_config, send) => send().then((answer) => (++calls > 1 ? answer : Promise.reject(new Error('Lost'))));
+    await registerWith(email);
+    expect(await screen.findByText(shown)).toBeVisible();
 });
 
 test('Register names every mistake at once', async () => {

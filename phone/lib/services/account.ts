@@ -1,6 +1,6 @@
 import { accountSchema, gatewayOriginSchema, secureGatewayOriginSchema, type Credentials } from '@nfa/common';
 import { gatewayAddress } from '@/lib/platform/gatewayAddress';
-import { authHeaders, send } from './api/client';
+import { authHeaders, send, type Call } from './api/client';
 import { Failure } from './api/failure';
 import { askGateway } from './askGateway';
 import { beginSession, endSession, sessionStore } from './session';
@@ -12,14 +12,17 @@ export interface Applicant extends Credentials {
     server: string;
 }
 
-async function enter(route: string, { server, email, password }: Applicant, signal: AbortSignal): Promise<void> {
-    const answer = await askGateway({
-        gatewayUrl: server,
-        route,
-        method: 'POST',
-        data: { email, password },
-        signal,
-    }).catch((error: unknown) => {
+/** E-mail addresses whose registration got no answer, and so may have gone through. */
+const perhapsRegistered = new Set<string>();
+
+async function enter(
+    route: string,
+    { server, email, password }: Applicant,
+    signal: AbortSignal,
+    onSilence?: () => void,
+): Promise<void> {
+    const call: Call = { gatewayUrl: server, route, method: 'POST', data: { email, password }, signal };
+    const answer = await askGateway(call, onSilence).catch((error: unknown) => {
         // No device is involved here, so a bare 404 comes from some other site.
         if (Failure.from(error).code !== 'device_unreachable') throw error;
     });
@@ -32,8 +35,16 @@ export function signIn(applicant: Applicant, signal: AbortSignal): Promise<void>
     return enter('/auth/login', applicant, signal);
 }
 
-export function register(applicant: Applicant, signal: AbortSignal): Promise<void> {
-    return enter('/auth/register', applicant, signal);
+export async function register(applicant: Applicant, signal: AbortSignal): Promise<void> {
+    try {
+        await enter('/auth/register', applicant, signal, () => perhapsRegistered.add(applicant.email));
+    } catch (refusal) {
+        if (Failure.from(refusal).code !== 'account_exists' || !perhapsRegistered.has(applicant.email)) throw refusal;
+        await signIn(applicant, signal).catch((error: unknown) => {
+            throw Failure.from(error).code === 'unauthorized' ? refusal : error;
+        });
+    }
+    perhapsRegistered.delete(applicant.email);
 }
 
 /** Never waits for the server. One that cannot be told lets the forgotten token expire. */

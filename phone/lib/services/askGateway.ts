@@ -3,12 +3,13 @@ import { Failure } from './api/failure';
 import { withRetries } from './api/retries';
 
 /** Sends a form. Only silence is retried: a refusal, such as a mistyped device id, is shown at once. */
-export async function askGateway(call: Call): Promise<unknown> {
+export async function askGateway(call: Call, onSilence?: () => void): Promise<unknown> {
     const attempt = (): Promise<{ data: unknown } | Failure> =>
         send(call).catch((error: unknown) => {
             const failure = Failure.from(error);
-            if (failure.code === 'gateway_down' || failure.code === 'offline') throw failure;
-            return failure;
+            if (!['gateway_down', 'offline', 'cancelled'].includes(failure.code)) return failure;
+            onSilence?.();
+            throw failure;
         });
     const outcome = await withRetries(attempt, call.signal);
     if (outcome instanceof Failure) throw outcome;

@@ -13,7 +13,7 @@ export interface Endpoint {
 }
 
 export type Call = Endpoint &
-    Pick<AxiosRequestConfig<unknown>, 'method' | 'data' | 'timeout' | 'responseType'> & {
+    Pick<AxiosRequestConfig<unknown>, 'method' | 'data'> & {
         headers?: Record<string, string>;
         signal?: AbortSignal;
         /** For signing in, before the address is stored. No token goes with it. */
@@ -26,7 +26,11 @@ export interface SentRequest {
     headers: Record<string, string>;
 }
 
+/** The app keeps its own copies. The system's HTTP cache would keep more, on iOS with the token beside them. */
+export const NO_STORE = { 'Cache-Control': 'no-store' };
+
 const http = create({
+    headers: NO_STORE,
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,
     transitional: { clarifyTimeoutError: true },
@@ -74,9 +78,12 @@ export async function send<Body>(call: Call): Promise<AxiosResponse<Body>> {
     const url = gatewayUrl ? gatewayUrl + pathOf(endpoint) : urlOf(endpoint);
     const headers = { ...(gatewayUrl ? {} : authHeaders()), ...call.headers };
 
+    const deadline = Date.now() + REQUEST_TIMEOUT_MS;
     const response = await http.request<Body>({ ...config, url, headers }).catch((error: unknown) => {
         if (call.signal?.aborted) throw Failure.cancelled();
-        throw unanswered(deviceId, isAxiosError(error) && error.code === 'ETIMEDOUT' ? 'timeout' : 'broken');
+        // Android reports a call that ran out of time as a plain network error.
+        const hasTimedOut = (isAxiosError(error) && error.code === 'ETIMEDOUT') || Date.now() >= deadline;
+        throw unanswered(deviceId, hasTimedOut ? 'timeout' : 'broken');
     });
     acceptAnswer({ deviceId, headers }, response.status, response.data);
     return response;

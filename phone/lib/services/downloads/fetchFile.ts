@@ -1,6 +1,6 @@
 import { download } from '@/lib/platform/downloader';
 import type { LocalPath } from '@/lib/platform/localFiles';
-import { authHeaders, send, urlOf, type Endpoint } from '../api/client';
+import { authHeaders, NO_STORE, send, urlOf, type Endpoint } from '../api/client';
 import type { Transfer } from '../transfers/transfer';
 import { assertSpaceFor } from './phoneSpace';
 
@@ -17,7 +17,7 @@ export function fetchFile(transfer: Transfer, { from, to, headers, onProgress }:
         try {
             await download({
                 url: urlOf(from),
-                headers: { ...authHeaders(), ...headers },
+                headers: { ...authHeaders(), ...NO_STORE, ...headers },
                 to,
                 signal,
                 onProgress(receivedBytes) {
