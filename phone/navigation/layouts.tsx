@@ -1,16 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { PageFrame } from '@/components/app/PageFrame';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
+import { ViewerStatusBar } from '@/components/ui/ViewerStatusBar';
 import { ViewerThemeContext } from '@/hooks/useTheme';
 
 interface LayoutProps {
     children: ReactNode;
-}
-
-function LightStatusBar(): ReactElement | null {
-    return useIsFocused() ? <StatusBar style="light" /> : null;
 }
 
 /** A screen that throws leaves its header and the tabs working. */
@@ -25,7 +20,7 @@ export function pageLayout({ children }: LayoutProps): ReactElement {
 export function viewerLayout({ children }: LayoutProps): ReactElement {
     return (
         <ViewerThemeContext value>
-            <LightStatusBar />
+            <ViewerStatusBar />
             {children}
         </ViewerThemeContext>
     );
