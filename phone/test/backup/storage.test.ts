@@ -58,7 +58,7 @@ test('rows of the first format open: the backup choices and the ledger hold, and
 test('with 100,000 Live Photos no row passes 1 MB, all fit on Android, and one more upload writes little', async () => {
     const { openLedger, recordDelivery } = require('@/lib/services/backup/ledger');
     const ledger = await openLedger(home.stack.account.id, home.stack.deviceId);
-    const file = { size: 3_000_000, sha256: randomBytes(32).toString('hex') };
+    const file = { size: 3_000_000, sha256: randomBytes(32).toString('hex'), storedAt: '/a.jpg' };
     const earlier = Array.from({ length: 100_000 }, () => ({
         id: `ph://${randomUUID()}/L0/001`,
         modificationTime: 1.7e12,
