@@ -64,6 +64,8 @@ const config: ExpoConfig = {
             { photosPermission: PHOTOS_PERMISSION, cameraPermission: false, microphonePermission: false },
         ],
         'expo-background-task',
+        // Release builds are minified, and the PDF renderer's native half finds these classes by their names.
+        ['expo-build-properties', { android: { extraProguardRules: '-keep class io.legere.pdfiumandroid.** { *; }' } }],
         ['expo-notifications', { enableRemoteNotifications: false }],
     ],
 };
