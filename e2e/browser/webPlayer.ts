@@ -55,6 +55,12 @@ export class WebPlayer {
         await this.#showControls();
         const slider = this.#app.page.getByRole('slider', { name: 'Position' });
         const { width, height } = (await slider.boundingBox())!;
+        // The slider measures itself over its first frames, and until then takes any tap for its far end.
+        await expect(this.#app.page.getByTestId('seek-slider')).toHaveCSS('width', `${width}px`);
+        await slider.evaluate(async () => {
+            for (const wait of [requestAnimationFrame, requestAnimationFrame, setTimeout])
+                await new Promise((resolve) => wait(resolve));
+        });
         const thumb = 20;
         await slider.click({ position: { x: thumb / 2 + (width - thumb) * fraction, y: height / 2 } });
     }
