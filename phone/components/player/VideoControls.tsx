@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { ViewerStatusBar } from '@/components/ui/ViewerStatusBar';
 import { FORM_WIDTH, GUTTER } from '@/constants/layout';
 import { useFullScreen } from '@/hooks/useFullScreen';
 import { useStream } from '@/hooks/usePlayback';
@@ -44,7 +44,7 @@ export function VideoControls({ stream }: { stream: Stream }): ReactElement {
     };
     return (
         <View style={styles.fill} onPointerMove={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && wake()}>
-            <StatusBar style="light" hidden={!isShown || fullScreen.isOn} />
+            <ViewerStatusBar isHidden={!isShown || fullScreen.isOn} />
             <Pressable
                 aria-hidden
                 tabIndex={-1}
