@@ -3,12 +3,15 @@ import { createReadStream, createWriteStream, type Stats } from 'node:fs';
 import { open, rm, stat } from 'node:fs/promises';
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { MIB } from '@nfa/common';
+import { KIB } from '@nfa/common';
 import { stampOf } from '../share/stamp.ts';
+
+/** Chunks that wait longer outlive the collector's cheap passes, and then pile up by tens of megabytes. */
+const WRITE_BUFFER_BYTES = 128 * KIB;
 
 export async function sha256OfFile(realPath: string): Promise<string> {
     const hash = createHash('sha256');
-    for await (const chunk of createReadStream(realPath, { highWaterMark: MIB / 4 })) hash.update(chunk as Buffer);
+    for await (const chunk of createReadStream(realPath, { highWaterMark: 256 * KIB })) hash.update(chunk as Buffer);
     return hash.digest('hex');
 }
 
@@ -56,7 +59,11 @@ export class StagedFile {
         const hash = stampOf(before) === this.#hashedStamp ? this.#runningHash : undefined;
         this.#hashedStamp = undefined;
         let received = before.size;
-        const file = createWriteStream(this.path, { flags: 'r+', start: before.size, highWaterMark: MIB });
+        const file = createWriteStream(this.path, {
+            flags: 'r+',
+            start: before.size,
+            highWaterMark: WRITE_BUFFER_BYTES,
+        });
         try {
             await writeAll(source, file, (chunk) => {
                 hash?.update(chunk);
