@@ -235,7 +235,11 @@ test.describe('a long folder', () => {
             await page.mouse.wheel(0, 20_000);
             await expect(row(app, 'Folder 450')).toBeInViewport({ timeout: 500 });
         }).toPass();
-        await row(app, 'Folder 448').click();
+        // The tap comes while the list is still moving.
+        await row(app, 'Folder 448').evaluate((folder: HTMLElement) => {
+            folder.scrollIntoView({ block: 'end' });
+            requestAnimationFrame(() => folder.click());
+        });
         await expect(app.text('This folder is empty')).toBeVisible();
         await app.button('Back').click();
         await expect(row(app, 'Folder 448')).toBeInViewport();

@@ -59,8 +59,8 @@ test('Acceptance 11: a date on the calendar scrolls to its group, loading no mon
 test('Acceptance 11: the slideshow advances every 4 s, with the next picture fetched ahead', async ({ app, page }) => {
     const slide = (name: string) => app.button(new RegExp(`^${name}.jpg, `));
     const fetched = (name: string) =>
-        page.waitForEvent('requestfinished', (request) => {
-            const query = new URL(request.url()).searchParams;
+        page.waitForResponse((response) => {
+            const query = new URL(response.url()).searchParams;
             return query.get('size') === 'screen' && query.get('path') === `/Camera/${name}.jpg`;
         });
     await page.clock.install();

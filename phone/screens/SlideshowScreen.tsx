@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import { useKeepAwake } from 'expo-keep-awake';
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -11,6 +10,7 @@ import { FailureView } from '@/components/ui/FailureView';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loading } from '@/components/ui/Loading';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { ViewerStatusBar } from '@/components/ui/ViewerStatusBar';
 import { ViewerBar } from '@/components/viewer/ViewerBar';
 import { GUTTER } from '@/constants/layout';
 import { useKeys } from '@/hooks/useKeys';
@@ -47,7 +47,7 @@ export default function SlideshowScreen({ route, navigation }: ScreenProps<'Slid
     );
     return (
         <View style={styles.fill}>
-            <StatusBar hidden={!hasControls} style="light" />
+            <ViewerStatusBar isHidden={!hasControls} />
             {shown && !isPaused && <StayAwake />}
             {shown ? (
                 <Pressable

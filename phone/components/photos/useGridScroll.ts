@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import type { FlatList, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useScrollRecheck } from '@/hooks/useScrollRecheck';
 import type { GridLayout, GridRow } from '@/lib/services/photos/gridLayout';
 
 /** A scroll view rounds its offset to whole pixels, and may stop just short of a row. */
@@ -17,6 +18,7 @@ export function useGridScroll(layout: GridLayout): GridScroll {
     const list = useRef<FlatList<GridRow>>(null);
     const [topRow, setTopRow] = useState(layout.rows[0]);
     const scrolled = useRef({ layout, offset: 0 });
+    useScrollRecheck(list);
 
     const noteOffset = useCallback(
         (offset: number) => {
