@@ -3,7 +3,7 @@ import { delimiter, join } from 'node:path';
 import { whenChanged } from './stamps.ts';
 import { ROOT, run } from './tools.mjs';
 
-const SERVER_ONLY = ['--omit=dev', ...['common', 'gateway', 'agent', 'cli'].map((name) => `--workspace=${name}`)];
+const SERVER_ONLY = ['common', 'gateway', 'agent', 'cli'].map((name) => `--workspace=${name}`);
 
 /** `server` leaves out the phone's toolchain and the test tools, so that a small device can run the agent. */
 export async function installPackages(wanted: 'server' | 'all'): Promise<void> {
@@ -16,7 +16,8 @@ export async function installPackages(wanted: 'server' | 'all'): Promise<void> {
             '--no-save',
             '--no-audit',
             '--no-fund',
-            ...(scope === 'all' ? ['--include=dev'] : SERVER_ONLY),
+            '--include=dev',
+            ...(scope === 'all' ? [] : SERVER_ONLY),
         ]);
     });
     process.env.PATH += delimiter + join(ROOT, 'node_modules/.bin');
