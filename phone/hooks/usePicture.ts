@@ -1,9 +1,9 @@
 import type { FileEntry } from '@nfa/common';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Failure } from '@/lib/services/api/failure';
+import { untilRecovered } from '@/lib/services/api/untilRecovered';
 import { fetchToCache, holdInCache } from '@/lib/services/cache/streamCache';
 import type { Variant } from '@/lib/services/downloads/fileSources';
-import { untilRecovered } from '@/lib/services/remote/recovery';
 
 export interface Picture {
     uri?: string;

@@ -1,4 +1,4 @@
-import { writableAt } from './browserFiles';
+import { writableAt } from './browser/browserFiles';
 import type { Download } from './downloader';
 
 export async function download({ url, headers, to, signal, onProgress }: Download): Promise<void> {

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
-import { plainPathOf } from './plainPath';
+import { plainPathOf } from './native/plainPath';
 
 /** Relative, since iOS moves the app's folder at each update. The system may empty `cache/`, but never `kept/`. */
 export type LocalPath = `${'kept' | 'cache'}/${string}`;

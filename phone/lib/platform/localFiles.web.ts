@@ -1,4 +1,4 @@
-import { fileAt, folderAt, placeOf, writableAt } from './browserFiles';
+import { fileAt, folderAt, placeOf, writableAt } from './browser/browserFiles';
 import type { LocalFile, LocalFiles, LocalPath } from './localFiles';
 
 // A blob URL has the app's origin, so it must never carry a type that can run script.

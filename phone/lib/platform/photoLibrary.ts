@@ -12,9 +12,9 @@ import {
     type PermissionResponse,
 } from 'expo-media-library';
 import { Linking, Platform } from 'react-native';
-import { isInCloud, openLibraryAsset } from './libraryFiles';
 import { uriAt } from './localFiles';
-import { forgetPickedCopy, isPickedCopy, openPickedCopy, pickAssets } from './photoPicker';
+import { isInCloud, openLibraryAsset } from './native/libraryFiles';
+import { forgetPickedCopy, isPickedCopy, openPickedCopy, pickAssets } from './native/photoPicker';
 
 /** `limited` is the system's "selected photos". */
 export type LibraryAccess = 'all' | 'limited' | 'denied' | 'unasked';

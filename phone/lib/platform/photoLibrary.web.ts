@@ -1,5 +1,5 @@
 import { extensionOf, kindOf } from '@nfa/common';
-import { browserBlobs } from './browserBlobs';
+import { browserBlobs } from './browser/browserBlobs';
 import type { LibraryAlbum, LibraryAsset, PhotoLibrary } from './photoLibrary';
 
 const RAW_EXTENSIONS = '3fr arw cr2 cr3 crw dng gpr iiq nef nrw orf pef raf raw rw2 rwl srw x3f'.split(' ');

@@ -1,9 +1,9 @@
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
-import { discardFile, newOutgoingFile } from './outgoingFiles';
-import { plainPathOf } from './plainPath';
-import { withWifiBinding } from './wifiBinding';
+import { discardFile, newOutgoingFile } from './native/outgoingFiles';
+import { plainPathOf } from './native/plainPath';
+import { withWifiBinding } from './native/wifiBinding';
 
 export interface FileRequest {
     method: 'POST' | 'PATCH';

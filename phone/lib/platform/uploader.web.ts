@@ -1,6 +1,6 @@
 import { create } from 'axios';
 import { createSHA256 } from 'hash-wasm';
-import { browserBlobs } from './browserBlobs';
+import { browserBlobs } from './browser/browserBlobs';
 import type { FileRequest, Uploader } from './uploader';
 
 const http = create({ validateStatus: null, responseType: 'text' });

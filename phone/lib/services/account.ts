@@ -1,8 +1,8 @@
 import { accountSchema, gatewayOriginSchema, secureGatewayOriginSchema, type Credentials } from '@nfa/common';
 import { gatewayAddress } from '@/lib/platform/gatewayAddress';
+import { askGateway } from './api/askGateway';
 import { authHeaders, send, type Call } from './api/client';
 import { Failure } from './api/failure';
-import { askGateway } from './askGateway';
 import { beginSession, endSession, sessionStore } from './session';
 
 /** A development build may use plain HTTP on the home network. The web app has no choice of server. */

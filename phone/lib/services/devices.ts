@@ -1,7 +1,7 @@
 import type { Device, LinkDevice } from '@nfa/common';
+import { askGateway } from './api/askGateway';
 import { send, type Endpoint } from './api/client';
 import { Failure } from './api/failure';
-import { askGateway } from './askGateway';
 import { backupEngine } from './backup/startBackup';
 
 export const DEVICES: Endpoint = { route: '/devices' };

@@ -1,5 +1,5 @@
+import { pickPicture } from '@/lib/platform/backgroundPicker';
 import { localFiles, type LocalPath } from '@/lib/platform/localFiles';
-import { pickPicture } from '@/lib/platform/picturePicker';
 import { randomId } from '@/lib/platform/randomId';
 import { showToast } from '@/lib/platform/toast';
 import { changeSettings, settingsStore } from './settings';

@@ -64,7 +64,7 @@ export function acceptAnswer(sent: SentRequest, status: number, body: unknown): 
 }
 
 /** The failure of a request that got no answer. Silence from a device's route counts against the device. */
-export function unanswered(deviceId: string | undefined, cause: 'timeout' | 'broken'): Failure {
+function unanswered(deviceId: string | undefined, cause: 'timeout' | 'broken'): Failure {
     if (connectionStore.getState().network === 'offline') return Failure.ofOutage('offline');
     const outage = deviceId && cause === 'timeout' ? 'device_unreachable' : 'gateway_down';
     noteReach(deviceId, outage);

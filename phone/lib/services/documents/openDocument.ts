@@ -1,7 +1,7 @@
 import { documentFormatOf, LIMITS, type DocumentProblem, type FileEntry } from '@nfa/common';
 import { createStore } from 'zustand/vanilla';
 import { localFiles } from '@/lib/platform/localFiles';
-import { isShownByWebView } from '@/lib/platform/officeFormats';
+import { needsDevicePreview } from '@/lib/platform/officeFormats';
 import { Failure } from '../api/failure';
 import { withRetries } from '../api/retries';
 import { bringToPhone, holdInCache } from '../cache/streamCache';
@@ -28,7 +28,7 @@ export class OpenDocument {
     constructor(entry: FileEntry) {
         this.#entry = entry;
         this.#format = documentFormatOf(entry.name);
-        this.#variant = this.#format === 'office' && !isShownByWebView(entry.name) ? 'preview' : 'original';
+        this.#variant = needsDevicePreview(entry.name) ? 'preview' : 'original';
     }
 
     load(): void {

@@ -2,8 +2,8 @@ import { kindOf, type Page, type Photo, type PhotoOrder } from '@nfa/common';
 import { createStore } from 'zustand/vanilla';
 import { send } from '../api/client';
 import { Failure } from '../api/failure';
+import { untilRecovered } from '../api/untilRecovered';
 import { fetchToCache, holdInCache } from '../cache/streamCache';
-import { untilRecovered } from '../remote/recovery';
 
 export interface Slide {
     photo: Photo;

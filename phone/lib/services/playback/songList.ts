@@ -1,8 +1,8 @@
 import { kindOf, LIMITS, parentPath, type FileEntry, type Page } from '@nfa/common';
 import { send, type Endpoint } from '../api/client';
 import { Failure } from '../api/failure';
+import { folderListing } from '../files/folderListing';
 import { entryOfSaved, savedStore } from '../saved/savedFiles';
-import { settingsStore } from '../settings';
 
 /** The songs of a paged route, read only as far as the one after the song that plays. */
 export class SongList {
@@ -21,9 +21,7 @@ export class SongList {
 
     /** In the order that Files shows. */
     static ofFolder(song: FileEntry): SongList {
-        const { fileSort: sort, fileOrder: order } = settingsStore.getState();
-        const params = { path: parentPath(song.path), sort, order };
-        return new SongList(song, { deviceId: song.deviceId, route: '/files', params });
+        return new SongList(song, folderListing(song.deviceId, parentPath(song.path)));
     }
 
     neighbourOf(song: FileEntry, step: 1 | -1): FileEntry | undefined {

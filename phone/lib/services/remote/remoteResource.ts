@@ -3,9 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import { send, pathOf, type Endpoint } from '../api/client';
 import { Failure } from '../api/failure';
 import { waitToRetry } from '../api/retries';
+import { untilRecovered } from '../api/untilRecovered';
 import { connectionStore, outageOf } from '../connection';
 import type { Answer, AnswerCache } from './answerCache';
-import { untilRecovered } from './recovery';
 
 const INDEXING_INTERVAL_MS = 3_000;
 

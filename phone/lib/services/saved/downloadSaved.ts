@@ -1,6 +1,6 @@
-import { documentFormatOf, kindOf, MIB, type FileEntry } from '@nfa/common';
+import { kindOf, MESSAGES, MIB, type FileEntry } from '@nfa/common';
 import { localFiles, type LocalPath } from '@/lib/platform/localFiles';
-import { isShownByWebView } from '@/lib/platform/officeFormats';
+import { needsDevicePreview } from '@/lib/platform/officeFormats';
 import { send } from '../api/client';
 import { Failure } from '../api/failure';
 import { fetchFile } from '../downloads/fetchFile';
@@ -76,7 +76,7 @@ async function fetchPieces(
 /** What the viewer will need with no connection. A file that has none is saved all the same. */
 async function fetchRendition(file: OfflineFile, transfer: Transfer): Promise<void> {
     const entry = entryOfSaved(file);
-    const needsPreview = documentFormatOf(entry.name) === 'office' && !isShownByWebView(entry.name);
+    const needsPreview = needsDevicePreview(entry.name);
     if (!needsPreview && kindOf(entry) !== 'photo') return;
 
     const variant = needsPreview ? 'preview' : 'screen';
@@ -103,7 +103,7 @@ export async function downloadSaved(file: OfflineFile, transfer: Transfer, event
     const pieces = await fetchPieces({ ...file, ...version }, transfer, events);
     await fetchRendition(file, transfer);
     if ((await currentVersion(entry, transfer.signal)).etag !== version.etag) {
-        throw new Failure('precondition_failed', 'The file has changed');
+        throw new Failure('precondition_failed', MESSAGES.fileChanged);
     }
 
     const whole: LocalPath = `${partsOf(file)}/whole`;

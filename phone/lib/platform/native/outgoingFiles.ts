@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { randomId } from './randomId';
+import { randomId } from '../randomId';
 
 let isSwept = false;
 

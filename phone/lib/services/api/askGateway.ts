@@ -1,6 +1,6 @@
-import { send, type Call } from './api/client';
-import { Failure } from './api/failure';
-import { withRetries } from './api/retries';
+import { send, type Call } from './client';
+import { Failure } from './failure';
+import { withRetries } from './retries';
 
 /** Sends a form. Only silence is retried: a refusal, such as a mistyped device id, is shown at once. */
 export async function askGateway(call: Call, onSilence?: () => void): Promise<unknown> {

@@ -1,4 +1,4 @@
-import { network } from './network';
+import { network } from '../network';
 
 const BINDING_REFUSED = /EPERM|No available WiFi/;
 

@@ -1,4 +1,4 @@
-import type { LocalPath } from './localFiles';
+import type { LocalPath } from '../localFiles';
 
 /** The browser's private file storage, which stands for the app's file area on the web. */
 export async function folderAt(names: string[], create = false): Promise<FileSystemDirectoryHandle> {

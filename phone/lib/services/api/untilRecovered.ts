@@ -1,6 +1,6 @@
 import { retryDelayMs } from '@nfa/common';
-import { Failure } from '../api/failure';
-import { waitToRetry } from '../api/retries';
+import { Failure } from './failure';
+import { waitToRetry } from './retries';
 
 const RECOVERY_INTERVAL_MS = 30_000;
 

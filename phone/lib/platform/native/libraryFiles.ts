@@ -2,8 +2,8 @@ import { splitExtension } from '@nfa/common';
 import { File } from 'expo-file-system';
 import { Asset, AssetUriVersion, MediaSubtype } from 'expo-media-library';
 import { Platform } from 'react-native';
+import type { AssetFile, OpenAsset } from '../photoLibrary';
 import { discardFile, newOutgoingFile } from './outgoingFiles';
-import type { AssetFile, OpenAsset } from './photoLibrary';
 
 const NOT_FOUND_CODES = ['ERR_ASSET_NOT_FOUND', 'ERR_ASSET_PROPERTY_NOT_FOUND'];
 const EXPORT_PREFIX = 'slowMoVideo-';

@@ -6,11 +6,11 @@ import {
 } from 'expo-image-picker';
 import { Asset } from 'expo-media-library';
 import { Platform } from 'react-native';
+import { localFiles, uriAt, writableFileAt, type LocalPath } from '../localFiles';
+import type { LibraryAsset, OpenAsset } from '../photoLibrary';
+import { randomId } from '../randomId';
 import { assetFileOf } from './libraryFiles';
-import { localFiles, uriAt, writableFileAt, type LocalPath } from './localFiles';
 import { discardFile } from './outgoingFiles';
-import type { LibraryAsset, OpenAsset } from './photoLibrary';
-import { randomId } from './randomId';
 
 /** Not in the cache, which the system may empty while an upload waits. A copy's path is its asset id. */
 const COPIES = 'kept/picked/';
