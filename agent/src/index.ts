@@ -2,9 +2,9 @@ import { claimDataFolder } from '@nfa/common/server/dataFolder';
 import { createLog } from '@nfa/common/server/log';
 import { verifyPassword } from '@nfa/common/server/passwords';
 import { deviceIdOf } from '@nfa/common/server/tunnelProtocol';
-import { startFeatures } from './features.ts';
 import { loadIdentity } from './identity/identity.ts';
 import { createAgentServer } from './server.ts';
+import { startFeatures } from './startFeatures.ts';
 import { Tunnel } from './tunnel/tunnel.ts';
 
 export interface AgentOptions {

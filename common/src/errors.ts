@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const ERROR_STATUS = {
+const ERROR_STATUS = {
     invalid: 400,
     checksum_mismatch: 400,
     unauthorized: 401,

@@ -3,10 +3,10 @@ import { ApiError, kindOf } from '@nfa/common';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import type { Located } from '../share/share.ts';
+import { versionKey } from '../share/stamp.ts';
 import { factsFromReport, type MediaFacts, REPORT_ENTRIES } from './mediaFacts.ts';
 import { inputArgs, runProgram } from './programs.ts';
 import { damagedMedia } from './refusals.ts';
-import { versionKey } from './versionKey.ts';
 
 /** 8K video has 33 million. */
 const MAX_FRAME_PIXELS = 40_000_000;

@@ -1,10 +1,11 @@
 import type { Stats } from 'node:fs';
 import { open, type FileHandle } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
-import { ApiError, baseName, KIB } from '@nfa/common';
+import { ApiError, baseName, KIB, MESSAGES } from '@nfa/common';
 import type { Request, Response } from 'express';
 import { READ_FLAGS } from '../share/openFlags.ts';
 import type { Located } from '../share/share.ts';
+import { entityTagOf } from '../share/stamp.ts';
 import { clientHolds, listsTag } from './entityTags.ts';
 import { mimeTypeOf } from './mimeTypes.ts';
 
@@ -14,11 +15,6 @@ interface ByteRange {
     start: number;
     /** Inclusive. */
     end: number;
-}
-
-/** Device and inode numbers stay out of it: they can change at a restart, and downloads resume across one. */
-function entityTagOf({ size, mtimeMs, ctimeMs }: Stats): string {
-    return `"${[size, mtimeMs * 1000, ctimeMs * 1000].map((part) => Math.round(part).toString(36)).join('-')}"`;
 }
 
 /** Undefined where the whole file is the answer, which HTTP allows for a malformed or multiple range. */
@@ -34,7 +30,7 @@ function requestedRange(request: Request, response: Response, size: number): Byt
     const ranges = request.range(size, { combine: true });
     if (ranges === -1) {
         response.set('Content-Range', `bytes */${size}`);
-        throw new ApiError('range_not_satisfiable', 'The range lies past the end of the file');
+        throw new ApiError('range_not_satisfiable', MESSAGES.rangePastEnd);
     }
     return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
 }
@@ -68,7 +64,7 @@ export async function sendFile(
         if (!stats.isFile()) throw new ApiError('invalid', 'This path is not a file');
         const tag = entityTagOf(stats);
         if (!listsTag(request.get('If-Match') ?? '*', tag)) {
-            throw new ApiError('precondition_failed', 'The file has changed');
+            throw new ApiError('precondition_failed', MESSAGES.fileChanged);
         }
 
         response.set({

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
-import { assertKnownFormat } from '@nfa/common/server/database';
 import { parseJson } from '@nfa/common/server/parseJson';
 import { generatePassword, hashPassword, verifyPassword } from '@nfa/common/server/passwords';
 import { randomSecret, readSecretFile, writeSecretFile } from '@nfa/common/server/secrets';
+import { assertKnownFormat } from '@nfa/common/server/storedFiles';
 import { StartupError } from '@nfa/common/server/systemErrors';
 import { z } from 'zod';
 

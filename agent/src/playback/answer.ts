@@ -2,10 +2,10 @@ import { extensionOf, kindOf, type Playback, type PlaybackQuery } from '@nfa/com
 import type { MediaFacts } from '../ffmpeg/mediaFacts.ts';
 import { probe, probeWithLength } from '../ffmpeg/probe.ts';
 import { isRefusal } from '../ffmpeg/refusals.ts';
-import { versionKey } from '../ffmpeg/versionKey.ts';
 import type { Located, Share } from '../share/share.ts';
-import { folderCoverOf } from '../thumbnails/folderCover.ts';
-import { readSongTags } from '../thumbnails/songTags.ts';
+import { versionKey } from '../share/stamp.ts';
+import { folderCoverOf } from '../songs/folderCover.ts';
+import { readSongTags } from '../songs/songTags.ts';
 import { planConversion, segmentAt } from './conversion.ts';
 import type { Converter } from './converter.ts';
 import { fitsRate, guessOriginal, isPlayable, originalOf } from './original.ts';

@@ -1,7 +1,7 @@
 import { extensionOf, kindOf, type MediaFormat, mediaFormatNamed, type StreamQuality } from '@nfa/common';
 import type { MediaFacts, VideoTrack } from '../ffmpeg/mediaFacts.ts';
 import type { Located } from '../share/share.ts';
-import { readSongTags } from '../thumbnails/songTags.ts';
+import { readSongTags } from '../songs/songTags.ts';
 import { ENCODINGS } from './qualities.ts';
 
 /** Converting to save less than this share of the bytes would only lose quality. */

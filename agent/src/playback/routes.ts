@@ -13,11 +13,11 @@ import type { AgentContext, Feature } from '../feature.ts';
 import { probeWithLength } from '../ffmpeg/probe.ts';
 import { sendFile } from '../files/sendFile.ts';
 import type { Located } from '../share/share.ts';
+import { leadingTagBytes } from '../songs/id3.ts';
 import { answerPlayback } from './answer.ts';
 import { type Conversion, planConversion, playlistOf } from './conversion.ts';
 import { Converter } from './converter.ts';
 import { ffmpegSegments } from './ffmpegSegments.ts';
-import { leadingTagBytes } from './id3.ts';
 
 const HLS = '/stream/hls/:quality/:version';
 const LONGEST_WAIT_MS = 90_000;

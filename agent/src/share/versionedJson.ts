@@ -1,6 +1,6 @@
-import { readFile, rename, writeFile } from 'node:fs/promises';
-import { assertKnownFormat } from '@nfa/common/server/database';
+import { readFile } from 'node:fs/promises';
 import { parseJson } from '@nfa/common/server/parseJson';
+import { assertKnownFormat, writeAtomically } from '@nfa/common/server/storedFiles';
 import { z } from 'zod';
 import { undefinedIfMissing } from './fileErrors.ts';
 import { READ_FLAGS, WRITE_FLAGS } from './openFlags.ts';
@@ -15,7 +15,6 @@ export async function readVersionedJson<Value>(file: string, schema: z.ZodType<V
     return parseJson(schema, text);
 }
 
-export async function writeVersionedJson(file: string, value: object): Promise<void> {
-    await writeFile(`${file}.new`, JSON.stringify({ format: FORMAT, ...value }), { flag: WRITE_FLAGS, flush: true });
-    await rename(`${file}.new`, file);
+export function writeVersionedJson(file: string, value: object): Promise<void> {
+    return writeAtomically(file, JSON.stringify({ format: FORMAT, ...value }), { flag: WRITE_FLAGS });
 }

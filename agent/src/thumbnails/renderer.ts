@@ -2,9 +2,9 @@ import { ApiError, kindOf, MIB, type ThumbnailSize } from '@nfa/common';
 import { fileTypeFromBuffer, fileTypeFromFile, type FileTypeResult } from 'file-type';
 import { damagedMedia } from '../ffmpeg/refusals.ts';
 import type { Located } from '../share/share.ts';
+import { readSongTags } from '../songs/songTags.ts';
 import { type IsWanted, NewestFirst } from './newestFirst.ts';
 import { PictureRenderer } from './pictures.ts';
-import { readSongTags } from './songTags.ts';
 import { grabFrame } from './videoFrame.ts';
 
 /** Nothing else reaches sharp, which would also draw an SVG along with the files that it names. */

@@ -2,7 +2,7 @@ import { kindOf, parseInput, thumbnailQuerySchema } from '@nfa/common';
 import { Router } from 'express';
 import type { AgentContext, Feature } from '../feature.ts';
 import { clientHolds } from '../files/entityTags.ts';
-import { folderCoverOf } from './folderCover.ts';
+import { folderCoverOf } from '../songs/folderCover.ts';
 import { thumbnailKey, Thumbnails } from './thumbnails.ts';
 
 export function thumbnailsFeature({ share, dataDir }: AgentContext): Feature {

@@ -1,16 +1,9 @@
 import { QueryTypes, Sequelize } from 'sequelize';
 import sqlite3 from 'sqlite3';
-import { StartupError } from './systemErrors.ts';
+import { assertKnownFormat } from './storedFiles.ts';
 
 /** The statements that take a database from one format version to the next. */
 export type Migration = readonly string[];
-
-export function assertKnownFormat(file: string, version: number, newestKnown: number): void {
-    if (version <= newestKnown) return;
-    throw new StartupError(
-        `${file} was written by a newer release (format ${version}; this one reads up to ${newestKnown}). Upgrade to open it.`,
-    );
-}
 
 /** Opens a SQLite file in WAL mode. Its `user_version` is the format version: the number of migrations applied. */
 export async function openDatabase(file: string, migrations: readonly Migration[]): Promise<Sequelize> {

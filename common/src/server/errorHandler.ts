@@ -7,10 +7,10 @@ import type { Log } from './log.ts';
 function fromMiddleware(error: unknown): ApiError | undefined {
     const { status = 500 } = error as { status?: number };
     if (status === 404) return new ApiError('not_found', MESSAGES.fileGone);
-    if (status === 412) return new ApiError('precondition_failed', 'The file has changed');
-    if (status === 413) return new ApiError('too_large', 'The request is too large');
+    if (status === 412) return new ApiError('precondition_failed', MESSAGES.fileChanged);
+    if (status === 413) return new ApiError('too_large', MESSAGES.requestTooLarge);
     if (status === 415) return new ApiError('unsupported_type', 'The request has an encoding that is not supported');
-    if (status === 416) return new ApiError('range_not_satisfiable', 'The range lies past the end of the file');
+    if (status === 416) return new ApiError('range_not_satisfiable', MESSAGES.rangePastEnd);
     return status >= 400 && status < 500 ? new ApiError('invalid', 'The request could not be read') : undefined;
 }
 

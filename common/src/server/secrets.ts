@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
+import { writeAtomically } from './storedFiles.ts';
 import { systemCodeOf } from './systemErrors.ts';
 
 export const OWNER_ONLY = 0o600;
@@ -17,9 +18,6 @@ export async function readSecretFile(file: string): Promise<string | undefined> 
     }
 }
 
-/** A power cut leaves the old contents or the new, never a part. */
-export async function writeSecretFile(file: string, contents: string): Promise<void> {
-    const draft = `${file}.new`;
-    await writeFile(draft, contents, { mode: OWNER_ONLY, flush: true });
-    await rename(draft, file);
+export function writeSecretFile(file: string, contents: string): Promise<void> {
+    return writeAtomically(file, contents, { mode: OWNER_ONLY });
 }

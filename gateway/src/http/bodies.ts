@@ -1,4 +1,4 @@
-import { ApiError, LIMITS } from '@nfa/common';
+import { ApiError, LIMITS, MESSAGES } from '@nfa/common';
 import { json, type Request, type RequestHandler } from 'express';
 import { GATEWAY_LIMITS } from '../limits.ts';
 
@@ -7,7 +7,7 @@ export const jsonBody: RequestHandler = json({ limit: GATEWAY_LIMITS.jsonBodyByt
 /** The JSON parser, here and on the agent, would wait for the whole of such a body before refusing it. */
 export const refuseOversizedJson: RequestHandler = (request, _response, next) => {
     const isOversized = Number(request.headers['content-length']) > LIMITS.jsonBodyBytes && request.is('json');
-    if (isOversized) throw new ApiError('too_large', 'The request is too large');
+    if (isOversized) throw new ApiError('too_large', MESSAGES.requestTooLarge);
     next();
 };
 

@@ -1,8 +1,8 @@
 import { readdir } from 'node:fs/promises';
 import { joinPath, parentPath } from '@nfa/common';
 import { LRUCache } from 'lru-cache';
-import { versionKey } from '../ffmpeg/versionKey.ts';
 import type { Located, Share } from '../share/share.ts';
+import { versionKey } from '../share/stamp.ts';
 
 const COVER_NAME = /^(cover|folder|front|album|albumart)\.(jpe?g|png|webp)$/i;
 
