@@ -5,9 +5,10 @@ import { join } from 'node:path';
 import { StartupError } from '@nfa/common/server/systemErrors';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { outcome } from '../../e2e/support/client.ts';
 import { writeTree } from '../../e2e/support/folders.ts';
 import { photo } from './support/cameraFiles.ts';
-import { outcome, TestDevice } from './support/device.ts';
+import { TestDevice } from './support/device.ts';
 
 const SECRET = 'not for clients';
 

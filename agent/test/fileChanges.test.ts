@@ -1,9 +1,10 @@
 import * as fs from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { afterEach, describe, expect, test, vi } from 'vitest';
+import { outcome } from '../../e2e/support/client.ts';
 import { moveWithoutOverwrite } from '../src/files/moveWithoutOverwrite.ts';
 import { photo } from './support/cameraFiles.ts';
-import { outcome, TestDevice } from './support/device.ts';
+import { TestDevice } from './support/device.ts';
 
 vi.mock('node:fs/promises', async (original) => {
     const real = await original<typeof fs>();

@@ -1,7 +1,8 @@
 import { truncate, utimes, writeFile } from 'node:fs/promises';
 import { MIB } from '@nfa/common';
 import { expect, test } from 'vitest';
-import { outcome, TestDevice } from './support/device.ts';
+import { outcome } from '../../e2e/support/client.ts';
+import { TestDevice } from './support/device.ts';
 
 test('ranges give exactly their bytes', async () => {
     const device = await TestDevice.indexed({ 'digits.txt': '0123456789', empty: '' });

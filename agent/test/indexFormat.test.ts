@@ -2,10 +2,11 @@ import { appendFile, cp, readFile, rm, utimes, writeFile } from 'node:fs/promise
 import { join } from 'node:path';
 import { openDatabase } from '@nfa/common/server/database';
 import { expect, test } from 'vitest';
+import { outcome } from '../../e2e/support/client.ts';
 import { MIGRATIONS } from '../src/catalog/store/migrations.ts';
-import { OWN_FOLDER } from '../src/share/share.ts';
+import { OWN_FOLDER } from '../src/share/hiddenNames.ts';
 import { photo } from './support/cameraFiles.ts';
-import { outcome, TestDevice } from './support/device.ts';
+import { TestDevice } from './support/device.ts';
 
 /** What the first release wrote for a share at /srv/share. It must never be made anew. */
 const FORMAT_1 = join(import.meta.dirname, 'fixtures/catalog-1');

@@ -2,9 +2,10 @@ import { chmodSync, mkdirSync, rmSync, utimesSync, writeFileSync } from 'node:fs
 import { fileEntrySchema, filesQuerySchema, pageSchema } from '@nfa/common';
 import * as fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
+import { outcome } from '../../e2e/support/client.ts';
 import { DiskListings } from '../src/catalog/disk/diskListings.ts';
 import { sortKeyOf } from '../src/catalog/sortKey.ts';
-import { outcome, TestDevice } from './support/device.ts';
+import { TestDevice } from './support/device.ts';
 
 afterEach(() => vi.restoreAllMocks());
 

@@ -8,8 +8,9 @@ import {
     type Track,
 } from '@nfa/common';
 import { expect, test } from 'vitest';
+import { outcome } from '../../e2e/support/client.ts';
 import { photo, song } from './support/cameraFiles.ts';
-import { outcome, TestDevice } from './support/device.ts';
+import { TestDevice } from './support/device.ts';
 
 const MUSIC = {
     'a.mp3': song({

@@ -1,7 +1,8 @@
 import { foldText } from '@nfa/common';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { outcome, TestDevice } from './support/device.ts';
+import { outcome } from '../../e2e/support/client.ts';
+import { TestDevice } from './support/device.ts';
 
 const emptyFiles = (paths: string[]) => Object.fromEntries(paths.map((path) => [path, '']));
 

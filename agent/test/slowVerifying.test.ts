@@ -1,11 +1,12 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { UPLOAD_HEADERS } from '@nfa/common';
 import express from 'express';
 import { expect, onTestFinished, test } from 'vitest';
+import { sha256 } from '../../e2e/support/hashes.ts';
+import { listenOnLoopback } from '../../e2e/support/listen.ts';
 import { call, makeTempFolder, removeFolder, writeTree, type CallOptions } from '../../e2e/support/stack.ts';
-import { sha256, uploadClient } from '../../e2e/support/uploads.ts';
+import { uploadClient } from '../../e2e/support/uploads.ts';
 import type { AgentContext } from '../src/feature.ts';
 import { Share } from '../src/share/share.ts';
 import { uploadsFeature } from '../src/uploads/routes.ts';
@@ -21,12 +22,11 @@ test('a slow device answers 202 to clients that prefer it, and the verdict when 
     };
     const share = await Share.open(join(dataDir, 'share'), dataDir);
     const feature = await uploadsFeature({ share, dataDir, catalog } as unknown as AgentContext);
-    const server = express().use(feature.router).listen(0, '127.0.0.1');
+    const server = createServer(express().use(feature.router));
     onTestFinished(() => feature.close?.());
     onTestFinished(() => server.close().closeAllConnections());
-    await once(server, 'listening');
-    const { port } = server.address() as AddressInfo;
-    const request = (route: string, options?: CallOptions) => call(`http://127.0.0.1:${port}${route}`, options);
+    const url = await listenOnLoopback(server);
+    const request = (route: string, options?: CallOptions) => call(url + route, options);
 
     const { create, patch } = uploadClient({ request });
     const headers = UPLOAD_HEADERS.preferAsync;

@@ -2,9 +2,11 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import { mkdirSync, readdirSync, renameSync, rmdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, type TestContext } from 'vitest';
+import { outcome } from '../../e2e/support/client.ts';
 import { writeTree } from '../../e2e/support/folders.ts';
+import { memoryDisk } from '../../e2e/support/mounts.ts';
 import { photo } from './support/cameraFiles.ts';
-import { outcome, TestDevice } from './support/device.ts';
+import { TestDevice } from './support/device.ts';
 
 const FILES = { 'Trip/a.jpg': photo() };
 
@@ -35,7 +37,7 @@ async function deviceWithDisk({ skip }: TestContext) {
     const device = await TestDevice.prepare();
     const disk = join(device.home, 'disk');
     mkdirSync(disk);
-    skip(spawnSync('mount', ['-t', 'tmpfs', '-o', 'size=1m', 'tmpfs', disk]).status !== 0, 'Mounting needs root');
+    skip(spawnSync('mount', [...memoryDisk(1), disk]).status !== 0, 'Mounting needs root');
     onTestFinished(() => void spawnSync('umount', ['--lazy', device.shareDir, disk]));
     await writeTree(disk, FILES);
     return {

@@ -1,11 +1,10 @@
-import { once } from 'node:events';
 import { readFile, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { VERSION } from '@nfa/common/server/version';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { makeCertificate } from '../../e2e/support/certificate.ts';
+import { listenOnLoopback } from '../../e2e/support/listen.ts';
 import { launch, linkDevice, makeTempFolder, register, removeFolder, writeTree } from '../../e2e/support/stack.ts';
 
 const ADDRESS = /Listening on (\S+)\n/;
@@ -33,8 +32,7 @@ async function expectOneLineRefusal(line: string, message: RegExp) {
 async function startOtherSite() {
     const site = { port: 0, requests: 0 };
     const server = createServer((_request, response) => response.end(String(++site.requests)));
-    await once(server.listen(0, '127.0.0.1'), 'listening');
-    site.port = (server.address() as AddressInfo).port;
+    site.port = Number(new URL(await listenOnLoopback(server)).port);
     const close = () => void server.close().closeAllConnections();
     onTestFinished(close);
     return Object.assign(site, { close });

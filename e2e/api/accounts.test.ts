@@ -1,7 +1,7 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { call, launch, refusalOf, register, signIn, startStack, type Stack } from '../support/stack.ts';
+import { call, launch, outcome, register, signIn, startStack, type Stack } from '../support/stack.ts';
 
 let stack: Stack;
 beforeAll(async () => {
@@ -84,6 +84,6 @@ test('no password or token is stored or logged as it is, and secrets are for the
 test('--no-register refuses new accounts and keeps the others', async () => {
     await stack.gateway.start(['--no-register']);
     const latecomer = { email: 'late@example.org', password: 'too late 123' };
-    expect(await refusalOf(post('register', latecomer))).toBe('403 forbidden');
+    expect(await outcome(post('register', latecomer))).toBe('403 forbidden');
     expect((await signIn(stack.url, stack.account)).id).toBe(stack.account.id);
 });

@@ -9,7 +9,7 @@ import {
     call,
     linkDevice,
     listDevices,
-    refusalOf,
+    outcome,
     register,
     signIn,
     startStack,
@@ -33,10 +33,10 @@ const unlink = ({ sessionToken }: TestAccount) => stack.request('', { method: 'D
 
 test('another account gets the answer of a device that does not exist, and no bytes', async () => {
     const stranger = await register(stack.url);
-    expect(await refusalOf(readNote(stranger))).toBe('404 device_unreachable');
-    expect(await refusalOf(unlink(stranger))).toBe('404 device_unreachable');
-    expect(await refusalOf(tryLink(stranger, 'AAAA-BBBB-CCCC-DDDD', 'x'))).toBe('404 device_unreachable');
-    expect(await refusalOf(tryLink(stranger, stack.deviceId, 'a guess'))).toBe('403 wrong_admin_password');
+    expect(await outcome(readNote(stranger))).toBe('404 device_unreachable');
+    expect(await outcome(unlink(stranger))).toBe('404 device_unreachable');
+    expect(await outcome(tryLink(stranger, 'AAAA-BBBB-CCCC-DDDD', 'x'))).toBe('404 device_unreachable');
+    expect(await outcome(tryLink(stranger, stack.deviceId, 'a guess'))).toBe('403 wrong_admin_password');
     expect(await listDevices(stack.url, stranger)).toEqual([]);
     expect(await (await readNote()).text()).toBe('private');
 });
@@ -72,7 +72,7 @@ test('signing out ends its transfer under way, and refuses the token from then o
     const download = await beginDownload(stack, '/film.bin', tablet);
     await call(`${stack.url}/auth/logout`, { method: 'POST', token: tablet.sessionToken });
     await expect(finished(download.resume())).rejects.toThrow('aborted');
-    expect(await refusalOf(readNote(tablet))).toBe('401 unauthorized');
+    expect(await outcome(readNote(tablet))).toBe('401 unauthorized');
 });
 
 test("unlinking ends that account's transfer under way, and no other account's link", async () => {
@@ -81,7 +81,7 @@ test("unlinking ends that account's transfer under way, and no other account's l
     const download = await beginDownload(stack, '/film.bin', guest);
     expect((await unlink(guest)).status).toBe(204);
     await expect(finished(download.resume())).rejects.toThrow('aborted');
-    expect(await refusalOf(readNote(guest))).toBe('404 device_unreachable');
+    expect(await outcome(readNote(guest))).toBe('404 device_unreachable');
     expect((await readNote()).status).toBe(200);
 });
 
@@ -114,7 +114,7 @@ test('a new admin password unlinks every account, and only the new one links aga
     await stack.agent.start(['--admin-password', 'changed 2']);
     expect(stack.agent.output()).toContain(`Device id: ${stack.deviceId}`);
     expect(await listDevices(stack.url, stack.account)).toEqual([]);
-    expect(await refusalOf(readNote())).toBe('404 device_unreachable');
+    expect(await outcome(readNote())).toBe('404 device_unreachable');
 
     expect((await tryLink(stack.account, stack.deviceId, stack.adminPassword)).status).toBe(403);
     expect((await tryLink(stack.account, stack.deviceId, 'changed 2')).status).toBe(201);

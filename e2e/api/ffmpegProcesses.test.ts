@@ -1,12 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import { copyFile, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { delimiter, join } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { generateSong, generateVideo } from '../support/generateMedia.ts';
 import { askPlayback, openHls, processesOf } from '../support/hls.ts';
+import { listenOnLoopback } from '../support/listen.ts';
 import { bodyOf, makeTempFolder, removeFolder, type Stack, startStack } from '../support/stack.ts';
 
 let stack: Stack;
@@ -66,9 +65,8 @@ test.each(['SIGTERM', 'SIGKILL'] as const)('S6: no ffmpeg outlives an agent ende
 test('a playlist or script disguised as a video opens no other file and no URL', async () => {
     let connections = 0;
     const server = createServer((_request, response) => response.end()).on('connection', () => connections++);
-    await once(server.listen(0, '127.0.0.1'), 'listening');
     onTestFinished(() => void server.close());
-    const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/part.ts`;
+    const url = `${await listenOnLoopback(server)}/part.ts`;
     const other = await generateVideo(join(stack.share, 'other.ts'), { seconds: 2 });
     const playlist = (target: string) => `#EXTM3U\n#EXT-X-TARGETDURATION:2\n#EXTINF:2,\n${target}\n#EXT-X-ENDLIST\n`;
 

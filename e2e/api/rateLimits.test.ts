@@ -3,7 +3,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { GATEWAY_LIMITS, RATES } from '../../gateway/src/limits.ts';
 import { sendRaw } from '../support/rawHttp.ts';
 import { openControlSocket } from '../support/scriptedAgent.ts';
-import { call, refusalOf, register, startStack, type Stack } from '../support/stack.ts';
+import { call, outcome, register, startStack, type Stack } from '../support/stack.ts';
 
 const GUESSES = RATES.wrongPasswordsPerGuesser.limit;
 
@@ -31,7 +31,7 @@ test("guesses at an account's password are stopped, even sent all at once, and t
 
     const lucky = await login('192.0.2.1', stack.account.password);
     expect(Number(lucky.headers.get('retry-after'))).toBeGreaterThan(60);
-    expect(await refusalOf(lucky)).toBe('429 rate_limited');
+    expect(await outcome(lucky)).toBe('429 rate_limited');
     expect((await login('192.0.2.1', 'a guess', 'logout')).status).toBe(429);
     expect((await login('192.0.2.2', stack.account.password)).status).toBe(200);
 });

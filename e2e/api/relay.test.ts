@@ -12,7 +12,7 @@ import {
     call,
     linkDevice,
     makeTempFolder,
-    refusalOf,
+    outcome,
     register,
     removeFolder,
     signIn,
@@ -144,7 +144,7 @@ describe('what reaches the client', () => {
         ['something that is not HTTP', '\0\0\0 nonsense\r\n\r\n'],
     ])('"Device unreachable" for %s', async ([, bytes]) => {
         answer = ({ socket }) => socket.write(bytes);
-        expect(await refusalOf(request('/files'))).toBe('404 device_unreachable');
+        expect(await outcome(request('/files'))).toBe('404 device_unreachable');
     });
 
     test('an answer that may not be stored, if it asked for one', async () => {
@@ -226,7 +226,7 @@ describe('a ticket', () => {
 
     test('is no session token, and cannot write', async () => {
         const ticket = await ticketFor('/a.mp4');
-        expect(await refusalOf(request('/files', { token: ticket.split('/')[2] }))).toBe('401 unauthorized');
+        expect(await outcome(request('/files', { token: ticket.split('/')[2] }))).toBe('401 unauthorized');
         for (const method of ['POST', 'PUT', 'PATCH']) expect((await raw(`${ticket}/x`, { method })).status).toBe(404);
     });
 

@@ -2,17 +2,11 @@ import { link, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MIB, UPLOAD_HEADERS } from '@nfa/common';
 import { afterAll, afterEach, expect, test } from 'vitest';
+import { sha256 } from '../support/hashes.ts';
+import { someBytes } from '../support/noise.ts';
 import { rawForm, rawRequest } from '../support/rawUpload.ts';
-import { startStack, writeTree } from '../support/stack.ts';
-import {
-    outcome,
-    patchHeaders,
-    sha256,
-    someBytes,
-    stagedFiles,
-    storedFiles,
-    uploadClient,
-} from '../support/uploads.ts';
+import { outcome, startStack, writeTree } from '../support/stack.ts';
+import { patchHeaders, stagedFiles, storedFiles, uploadClient } from '../support/uploads.ts';
 
 const stack = await startStack();
 afterAll(() => stack.close());

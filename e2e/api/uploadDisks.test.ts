@@ -4,18 +4,12 @@ import { copyFile, mkdir, readdir, readFile, rename, rm, rmdir, writeFile } from
 import { join } from 'node:path';
 import { MIB } from '@nfa/common';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { sha256 } from '../support/hashes.ts';
 import { canMount, memoryDisk, mount } from '../support/mounts.ts';
+import { someBytes } from '../support/noise.ts';
 import { rawForm, rawRequest } from '../support/rawUpload.ts';
-import { bodyOf, call, linkDevice, startAgent, startStack } from '../support/stack.ts';
-import {
-    outcome,
-    patchHeaders,
-    sha256,
-    someBytes,
-    stagedFiles,
-    storedFiles,
-    uploadClient,
-} from '../support/uploads.ts';
+import { bodyOf, call, linkDevice, outcome, startAgent, startStack } from '../support/stack.ts';
+import { patchHeaders, stagedFiles, storedFiles, uploadClient } from '../support/uploads.ts';
 
 const stack = await startStack();
 afterAll(() => stack.close());

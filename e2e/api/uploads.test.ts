@@ -2,9 +2,11 @@ import { appendFile, readFile, rm, stat, symlink, utimes, writeFile } from 'node
 import { join } from 'node:path';
 import { MIB, withClashSuffix } from '@nfa/common';
 import { afterAll, describe, expect, test } from 'vitest';
+import { sha256 } from '../support/hashes.ts';
+import { someBytes } from '../support/noise.ts';
 import { rawForm } from '../support/rawUpload.ts';
-import { startStack, writeTree } from '../support/stack.ts';
-import { outcome, sha256, someBytes, stagedFiles, storedFiles, uploadClient } from '../support/uploads.ts';
+import { outcome, startStack, writeTree } from '../support/stack.ts';
+import { stagedFiles, storedFiles, uploadClient } from '../support/uploads.ts';
 
 const stack = await startStack({ files: { 'plain.txt': 'a file' } });
 afterAll(() => stack.close());

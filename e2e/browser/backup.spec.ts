@@ -1,7 +1,8 @@
 import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { someBytes } from '../support/noise.ts';
 import { writeTree } from '../support/stack.ts';
-import { someBytes, storedFiles } from '../support/uploads.ts';
+import { storedFiles } from '../support/uploads.ts';
 import { expect, expectAccessible, test } from './fixtures.ts';
 import type { WebApp } from './webApp.ts';
 

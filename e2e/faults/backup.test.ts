@@ -9,8 +9,9 @@ import { makeAsset } from '../nodePhone/assets.ts';
 import type { Asset } from '../nodePhone/messages.ts';
 import { startCuttableLink, type CuttableLink } from '../support/cuttableLink.ts';
 import { IS_FULL_RUN } from '../support/fullRun.ts';
+import { sha256OfFile } from '../support/hashes.ts';
 import { storedFiles } from '../support/uploads.ts';
-import { sha256OfFile, startBackupRig } from './backupRig.ts';
+import { startBackupRig } from './backupRig.ts';
 
 const [ASSETS, FAULTS] = IS_FULL_RUN ? [500, 200] : [50, 16];
 const BACKLOG = 12;

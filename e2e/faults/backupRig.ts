@@ -1,17 +1,8 @@
-import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { onTestFinished } from 'vitest';
 import { NodePhone } from '../nodePhone/nodePhone.ts';
 import { startStack, type Part, type StackOptions } from '../support/stack.ts';
 import { UploadProxy } from './uploadProxy.ts';
-
-export async function sha256OfFile(path: string): Promise<string> {
-    const hash = createHash('sha256');
-    await pipeline(createReadStream(path), hash);
-    return hash.digest('hex');
-}
 
 /** Phone, proxy, gateway and agent, for the length of one test. */
 export async function startBackupRig(options?: StackOptions) {

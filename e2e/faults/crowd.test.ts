@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { MIB } from '@nfa/common';
 import { expect, onTestFinished, test } from 'vitest';
 import { IS_FULL_RUN } from '../support/fullRun.ts';
-import { noise } from '../support/noise.ts';
+import { sha256, sha256OfStream } from '../support/hashes.ts';
+import { someBytes } from '../support/noise.ts';
 import { beginDownload } from '../support/rawHttp.ts';
 import { startScriptedAgent } from '../support/scriptedAgent.ts';
 import { call, linkDevice, startStack } from '../support/stack.ts';
@@ -10,13 +10,7 @@ import { noteLevels, WITH_MEMORY_PROBE } from '../support/usage.ts';
 
 const IDLE_AGENTS = IS_FULL_RUN ? 500 : 40;
 const STREAMS = IS_FULL_RUN ? 50 : 10;
-const FILM = Buffer.concat([...noise((IS_FULL_RUN ? 100 : 16) * MIB, 'film')]);
-
-async function digestOf(chunks: AsyncIterable<Buffer> | Buffer[]) {
-    const hash = createHash('sha256');
-    for await (const chunk of chunks) hash.update(chunk);
-    return hash.digest('hex');
-}
+const FILM = someBytes((IS_FULL_RUN ? 100 : 16) * MIB, 'film');
 
 test(`${IDLE_AGENTS} idle agents stay connected beside ${STREAMS} streams`, { timeout: 600_000 }, async () => {
     const stack = await startStack({ files: { 'film.bin': FILM }, env: WITH_MEMORY_PROBE });
@@ -24,7 +18,7 @@ test(`${IDLE_AGENTS} idle agents stay connected beside ${STREAMS} streams`, { ti
     const dismissCrowd = () => crowd.forEach((agent) => agent.close());
     onTestFinished(stack.close);
     onTestFinished(dismissCrowd);
-    await digestOf(await beginDownload(stack, '/film.bin'));
+    await sha256OfStream(await beginDownload(stack, '/film.bin'));
     const aboveLevel = await noteLevels(stack);
 
     while (crowd.length < IDLE_AGENTS) {
@@ -40,7 +34,7 @@ test(`${IDLE_AGENTS} idle agents stay connected beside ${STREAMS} streams`, { ti
     const idleSockets = crowd.flatMap(({ dataSockets }) => [...dataSockets]);
 
     const streams = await Promise.all(Array.from({ length: STREAMS }, () => beginDownload(stack, '/film.bin')));
-    expect(new Set(await Promise.all(streams.map(digestOf)))).toEqual(new Set([await digestOf([FILM])]));
+    expect(new Set(await Promise.all(streams.map(sha256OfStream)))).toEqual(new Set([sha256(FILM)]));
     expect(idleSockets.filter((socket) => socket.destroyed)).toHaveLength(0);
     for (const { deviceId } of crowd.slice(0, 5)) {
         const answer = await call(`${stack.url}/devices/${deviceId}/status`, { token: stack.account.sessionToken });

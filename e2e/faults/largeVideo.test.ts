@@ -4,8 +4,9 @@ import { LIMITS } from '@nfa/common';
 import { expect, test } from 'vitest';
 import { makeAsset } from '../nodePhone/assets.ts';
 import { IS_FULL_RUN } from '../support/fullRun.ts';
+import { sha256OfFile } from '../support/hashes.ts';
 import { stagedFiles, storedFiles } from '../support/uploads.ts';
-import { sha256OfFile, startBackupRig } from './backupRig.ts';
+import { startBackupRig } from './backupRig.ts';
 
 const SIZE = IS_FULL_RUN ? 1e9 : 6e7;
 

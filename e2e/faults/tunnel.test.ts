@@ -5,17 +5,17 @@ import { GIB, KIB, MIB } from '@nfa/common';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { startCuttableLink, type CuttableLink } from '../support/cuttableLink.ts';
 import { IS_FULL_RUN } from '../support/fullRun.ts';
-import { noise } from '../support/noise.ts';
+import { someBytes } from '../support/noise.ts';
 import { beginDownload } from '../support/rawHttp.ts';
 import { rawForm } from '../support/rawUpload.ts';
-import { refusalOf, startStack, writeSparseFile, type Stack } from '../support/stack.ts';
+import { outcome, startStack, writeSparseFile, type Stack } from '../support/stack.ts';
 import { noteLevels, WITH_MEMORY_PROBE } from '../support/usage.ts';
 
 const CUTS_EACH_WAY = IS_FULL_RUN ? 100 : 10;
 const RUDE_CLIENTS = IS_FULL_RUN ? 100 : 20;
 /** The control socket and a warm pool. */
 const WARM_CONNECTIONS = 33;
-const FILM = Buffer.concat([...noise(4 * MIB, 'film')]);
+const FILM = someBytes(4 * MIB, 'film');
 
 let link: CuttableLink;
 let stack: Stack;
@@ -82,7 +82,7 @@ test(
         const upload = () => stack.request('/upload', { method: 'POST', body });
         for (let turn = 0; turn < CUTS_EACH_WAY; turn++) {
             const { answer } = await cutInMidTransfer(turn, async () => ({ answer: upload() }));
-            expect(await refusalOf(answer)).toBe('404 device_unreachable');
+            expect(await outcome(answer)).toBe('404 device_unreachable');
             expect(await readdir(join(stack.share, 'Backup'))).toEqual([]);
         }
         await expect.poll(async () => (await upload()).status).toBe(201);
@@ -96,7 +96,7 @@ test('a request that meets a just-dead socket is sent again only when that is sa
 
     const newFolder = { method: 'POST', params: { path: '/New' } };
     link.cutOnSight('POST /folders');
-    expect(await refusalOf(stack.request('/folders', newFolder))).toBe('404 device_unreachable');
+    expect(await outcome(stack.request('/folders', newFolder))).toBe('404 device_unreachable');
     link.cutOnSight('POST /folders');
     expect((await stack.request('/folders', { ...newFolder, headers: { 'idempotency-key': 'one' } })).status).toBe(201);
 });
@@ -117,7 +117,7 @@ test('clients that stall hold up no other, and leave nothing behind when they ha
 test('a link that goes silent without closing fails its requests and is redialled', async () => {
     const download = await beginDownload(stack, '/huge.bin');
     link.silence();
-    const unanswered = refusalOf(stack.request('/folders', { method: 'POST', params: { path: '/Unheard' } }));
+    const unanswered = outcome(stack.request('/folders', { method: 'POST', params: { path: '/Unheard' } }));
     await expect(finished(download.resume())).rejects.toThrow('aborted');
     expect(await unanswered).toBe('404 device_unreachable');
     await expect.poll(async () => (await stack.request('/files')).status).toBe(200);

@@ -1,6 +1,6 @@
-import { EventEmitter, once } from 'node:events';
+import { EventEmitter } from 'node:events';
 import { createServer, request as httpRequest, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { listenOnLoopback } from '../support/listen.ts';
 
 /** As a proxy in front of a gateway might have it. */
 const LARGEST_BODY = 10_000_000;
@@ -22,8 +22,7 @@ export class UploadProxy extends EventEmitter<{ begun: []; bytes: []; sent: [] }
 
     static async start(gatewayUrl: string): Promise<UploadProxy> {
         const proxy = new UploadProxy(gatewayUrl);
-        await once(proxy.#server.listen(0, '127.0.0.1'), 'listening');
-        proxy.url = `http://127.0.0.1:${(proxy.#server.address() as AddressInfo).port}`;
+        proxy.url = await listenOnLoopback(proxy.#server);
         return proxy;
     }
 

@@ -10,16 +10,18 @@ import { LIMITS, MIB } from '@nfa/common';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { makeCertificate } from '../support/certificate.ts';
 import { IS_FULL_RUN } from '../support/fullRun.ts';
-import { noise } from '../support/noise.ts';
+import { sha256OfStream } from '../support/hashes.ts';
+import { someBytes } from '../support/noise.ts';
 import { bearer, openRaw, sendRaw, type RawOptions } from '../support/rawHttp.ts';
 import { COMMAND, makeTempFolder, PROJECT_ROOT, removeFolder, writeTree, type Program } from '../support/stack.ts';
+import { patchHeaders } from '../support/uploads.ts';
 import { CAN_MAKE_NETWORKS, HOME_ADDRESS, SERVER_ADDRESS, startNetwork, type Machine } from './network.ts';
 
 const NAME = 'files.example.org';
 const ORIGIN = `https://${NAME}`;
 const SHIPPED = join(PROJECT_ROOT, 'docs/help/hosting');
 const UNITS = { gateway: 'nas-file-access-gateway.service', agent: 'nas-file-access-agent@.service' };
-const FILM = Buffer.concat([...noise(40 * MIB, 'film')]);
+const FILM = someBytes(40 * MIB, 'film');
 const UPLOAD_BYTES = IS_FULL_RUN ? 1e9 : 20 * MIB;
 
 const shipped = (name: string) => readFileSync(join(SHIPPED, name), 'utf8');
@@ -148,22 +150,14 @@ describe.skipIf(!CAN_MAKE_NETWORKS || !isInstalled('nginx'))(
                 });
                 const sent = createHash('sha256');
                 for (let offset = 0; offset < UPLOAD_BYTES; offset += LIMITS.uploadChunkBytes) {
-                    const body = Buffer.concat([
-                        ...noise(Math.min(LIMITS.uploadChunkBytes, UPLOAD_BYTES - offset), offset),
-                    ]);
+                    const body = someBytes(Math.min(LIMITS.uploadChunkBytes, UPLOAD_BYTES - offset), offset);
                     sent.update(body);
-                    const piece = {
-                        ...tus,
-                        'upload-offset': String(offset),
-                        'content-type': 'application/offset+octet-stream',
-                    };
+                    const piece = patchHeaders(offset);
                     expect((await send(headers.location!, { method: 'PATCH', headers: piece, body })).status).toBe(204);
                 }
 
-                const stored = createHash('sha256');
                 const download = await openRaw(ORIGIN, `${device}/files/content?path=/Backup/holiday.bin`, asPhone());
-                for await (const chunk of download) stored.update(chunk);
-                expect(stored.digest('hex')).toBe(sent.digest('hex'));
+                expect(await sha256OfStream(download)).toBe(sent.digest('hex'));
             },
         );
 

@@ -17,17 +17,19 @@ import {
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import type { ZodType } from 'zod';
 import { song } from '../../agent/test/support/cameraFiles.ts';
+import { sha256 } from '../support/hashes.ts';
 import {
     bodyOf,
     call,
     linkDevice,
     listDevices,
+    outcome,
     register,
     signIn,
     startStack,
     type CallOptions,
 } from '../support/stack.ts';
-import { outcome, sha256, uploadClient } from '../support/uploads.ts';
+import { uploadClient } from '../support/uploads.ts';
 import { startStandIn } from './standIn.ts';
 
 const files = {

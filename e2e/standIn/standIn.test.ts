@@ -1,6 +1,5 @@
 import { afterAll, afterEach, expect, test } from 'vitest';
-import { bodyOf } from '../support/stack.ts';
-import { outcome } from '../support/uploads.ts';
+import { bodyOf, outcome } from '../support/stack.ts';
 import { startStandIn } from './standIn.ts';
 
 const { request, misbehave, heal, reportStatus, close } = await startStandIn();

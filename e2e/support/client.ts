@@ -51,8 +51,9 @@ export function listDevices(url: string, account: Account): Promise<Device[]> {
     return bodyOf(call(`${url}/devices`, { token: account.sessionToken }));
 }
 
-/** Such as `404 not_found`. */
-export async function refusalOf(answer: Response | Promise<Response>): Promise<string> {
+/** `204`, or `404 not_found`. */
+export async function outcome(answer: Response | Promise<Response>): Promise<string> {
     const response = await answer;
-    return `${response.status} ${((await response.json()) as { code?: string }).code}`;
+    const text = await response.text();
+    return response.status < 400 ? `${response.status}` : `${response.status} ${JSON.parse(text).code}`;
 }

@@ -1,5 +1,5 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
+import { listenOnLoopback } from './listen.ts';
 
 export interface CuttableLink {
     url: string;
@@ -58,10 +58,9 @@ export async function startCuttableLink(serverUrl: string): Promise<CuttableLink
         carry(pair, client, server);
         carry(pair, server, client);
     });
-    await once(listener.listen(0, '127.0.0.1'), 'listening');
 
     return {
-        url: `http://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+        url: await listenOnLoopback(listener),
         size: () => pairs.size,
         cut: () => pairs.forEach(reset),
         silenceAfter: (bytes) => new Promise((blow) => (fuse = { bytes, blow })),

@@ -8,3 +8,7 @@ export function* noise(size: number, seed: string | number): Generator<Buffer> {
     const cipher = createCipheriv('aes-256-ctr', key, Buffer.alloc(16));
     for (let left = size; left > 0; left -= ZEROS.length) yield cipher.update(ZEROS.subarray(0, left));
 }
+
+export function someBytes(size: number, seed: string | number): Buffer {
+    return Buffer.concat([...noise(size, seed)]);
+}

@@ -1,22 +1,13 @@
-import { createHash } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import type { UploadCheckResult } from '@nfa/common';
-import { noise } from './noise.ts';
+import { sha256 } from './hashes.ts';
 import type { Stack } from './stack.ts';
 
 type Fields = Record<string, string>;
 type Bytes = string | Buffer;
 
 const OWN_FOLDER = '.nas-file-access';
-
-export function sha256(bytes: Bytes): string {
-    return createHash('sha256').update(bytes).digest('hex');
-}
-
-export function someBytes(size: number, seed: string | number): Buffer {
-    return Buffer.concat([...noise(size, seed)]);
-}
 
 async function filesUnder(folder: string): Promise<string[]> {
     const entries = await readdir(folder, { recursive: true, withFileTypes: true }).catch(() => []);
@@ -83,11 +74,4 @@ export function patchHeaders(offset: number): Fields {
         'Content-Type': 'application/offset+octet-stream',
         'Upload-Offset': String(offset),
     };
-}
-
-/** `201`, or `409 name_taken`. */
-export async function outcome(answer: Response | Promise<Response>): Promise<string> {
-    const response = await answer;
-    const text = await response.text();
-    return response.ok ? String(response.status) : `${response.status} ${JSON.parse(text).code}`;
 }

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { listenOnLoopback } from '../../e2e/support/listen.ts';
 import { call, signIn } from '../../e2e/support/stack.ts';
 import { storedRows } from './mocks/@react-native-async-storage/async-storage';
 import { link } from './mocks/axios';
@@ -136,10 +136,10 @@ test('a server that is down shows a toast, keeps the form, and is tried again', 
 
 test.each([200, 404])('an address where another site answers %i is named as such', async (status) => {
     const site = createServer((_request, response) => response.writeHead(status).end('<h1>Hello</h1>'));
-    await once(site.listen(0, '127.0.0.1'), 'listening');
+    const url = await listenOnLoopback(site);
     try {
         await launchApp();
-        await signInWith({ Server: `http://127.0.0.1:${site.address().port}` });
+        await signInWith({ Server: url });
         expect(await screen.findByText(/is not a Nas File Access server$/)).toBeVisible();
     } finally {
         site.close();

@@ -1,6 +1,4 @@
-import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import type { FileEntry, Page } from '@nfa/common';
 import { createLog } from '@nfa/common/server/log';
@@ -8,6 +6,7 @@ import { Router } from 'express';
 import { expect, onTestFinished } from 'vitest';
 import { bodyOf, call, type CallOptions } from '../../../e2e/support/client.ts';
 import { makeTempFolder, removeFolder, writeTree, type FileTree } from '../../../e2e/support/folders.ts';
+import { listenOnLoopback } from '../../../e2e/support/listen.ts';
 import { Catalog } from '../../src/catalog/catalog.ts';
 import { catalogFeature } from '../../src/catalog/routes.ts';
 import { filesFeature } from '../../src/files/routes.ts';
@@ -54,8 +53,7 @@ export class TestDevice {
         const context = { device, dataDir: this.dataDir, share, catalog };
         const routes = [(await filesFeature(context)).router, catalogFeature(context).router];
         const server = createAgentServer(Router().use(...routes, translateFileErrors), createLog('test'));
-        await once(server.listen(0, '127.0.0.1'), 'listening');
-        this.url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+        this.url = await listenOnLoopback(server);
         this.stop = async () => {
             this.stop = async () => {};
             server.close().closeAllConnections();
@@ -131,11 +129,4 @@ export class TestDevice {
     makeFolder(path: string) {
         return this.request('/folders', { method: 'POST', params: { path } });
     }
-}
-
-/** `204`, or `404 not_found`. */
-export async function outcome(answer: Promise<Response>) {
-    const response = await answer;
-    const body = await response.text();
-    return response.status < 400 ? `${response.status}` : `${response.status} ${JSON.parse(body).code}`;
 }

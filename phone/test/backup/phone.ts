@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MIB } from '@nfa/common';
-import { someBytes } from '../../../e2e/support/uploads.ts';
+import { someBytes } from '../../../e2e/support/noise.ts';
 import { Paths } from '../mocks/expo-file-system';
 import { wire } from '../mocks/react-native-blob-util';
 import { startStack, type Stack } from '../support/app';
