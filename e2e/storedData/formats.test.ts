@@ -1,6 +1,7 @@
 // format1/ was written by release 0.1.0. Never write it afresh: add a folder for each new format.
 import { cp, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { openDatabase } from '@nfa/common/server/database';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import {
     call,
@@ -8,14 +9,20 @@ import {
     linkDevice,
     listDevices,
     makeTempFolder,
+    outcome,
     register,
     removeFolder,
     signIn,
     writeTree,
 } from '../support/stack.ts';
+import { uploadClient } from '../support/uploads.ts';
 
 const OWNER = { email: 'owner@example.org', password: 'correct horse 1' };
 const DEVICE = { id: 'U8C8-497Y-8DQ6-B74B', adminPassword: 'device secret 1' };
+const UPLOAD = {
+    route: '/uploads/6f1c2b9e-4d3a-4c58-9a70-2e8b5d1f0c34',
+    stagedFile: '.nas-file-access/uploads-v1/0a1b2c3d-7e5f4a60-91b2-4c83-8d47-b6a9e0f13c25.resumable',
+};
 /** Where a SQLite file's header holds `user_version`. */
 const USER_VERSION_OFFSET = 60;
 
@@ -33,6 +40,16 @@ function serve() {
     return program;
 }
 
+/** The stored paths are those of a share at /srv/share. */
+async function relocateUploads(share: string) {
+    const asFormat1 = [[]];
+    const database = await openDatabase(join(root, 'data/uploads.sqlite'), asFormat1);
+    const bind = ['/srv/share', share];
+    await database.query('UPDATE resumables SET stagedPath = replace(stagedPath, $1, $2)', { bind });
+    await database.query('UPDATE mountPoints SET realPath = replace(realPath, $1, $2)', { bind });
+    await database.close();
+}
+
 test('format 1 opens with its account, link, device id and admin password', async () => {
     const program = serve();
     const url = await program.waitFor(/Listening on (\S+)\n/);
@@ -45,13 +62,29 @@ test('format 1 opens with its account, link, device id and admin password', asyn
     expect((await linkDevice(url, await register(url), DEVICE.id, DEVICE.adminPassword)).id).toBe(DEVICE.id);
 });
 
+test('format 1 keeps an unfinished upload, and the mount point of a disk that is away', async () => {
+    const share = join(root, 'share');
+    await writeTree(share, { [UPLOAD.stagedFile]: 'first' });
+    await relocateUploads(share);
+    const program = serve();
+    const url = await program.waitFor(/Listening on (\S+)\n/);
+    await program.waitFor(/Device id/);
+    const { sessionToken: token } = await signIn(url, OWNER);
+    const { offset, patch, multipart } = uploadClient({
+        request: (route, options) => call(`${url}/devices/${DEVICE.id}${route}`, { token, ...options }),
+    });
+
+    expect(await offset(UPLOAD.route)).toBe(5);
+    expect(await outcome(patch(UPLOAD.route, 5, Buffer.from(' last')))).toBe('204');
+    expect(await readFile(join(share, 'Films/film.bin'), 'utf8')).toBe('first last');
+    expect(await outcome(multipart('photo', { targetFolder: '/Second disk' }))).toBe('404 share_unavailable');
+});
+
+const asNewerDatabase = (stored: Buffer) => stored.fill(99, USER_VERSION_OFFSET + 3, USER_VERSION_OFFSET + 4);
+
 test.for<[string, string, (stored: Buffer) => Buffer, RegExp]>([
-    [
-        'newer',
-        'gateway.sqlite',
-        (stored) => stored.fill(99, USER_VERSION_OFFSET + 3, USER_VERSION_OFFSET + 4),
-        /newer release/,
-    ],
+    ['newer', 'gateway.sqlite', asNewerDatabase, /newer release/],
+    ['newer', 'uploads.sqlite', asNewerDatabase, /newer release/],
     ['newer', 'identity.json', () => Buffer.from('{ "formatVersion": 99, "keys": [] }'), /newer release/],
     ['damaged', 'identity.json', (stored) => stored.subarray(0, 50), /is damaged/],
 ])('a %s %s is refused in one line, untouched', async ([, name, alter, reason]) => {

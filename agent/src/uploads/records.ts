@@ -12,8 +12,8 @@ const MIGRATIONS: Migration[] = [
         `CREATE TABLE hashes (
             realPath TEXT PRIMARY KEY, stamp TEXT NOT NULL, sha256 TEXT NOT NULL, isSynced INTEGER NOT NULL
         ) WITHOUT ROWID`,
+        'CREATE TABLE mountPoints (realPath TEXT PRIMARY KEY)',
     ],
-    ['CREATE TABLE mountPoints (realPath TEXT PRIMARY KEY)'],
 ];
 
 /** A tus upload. Its offset is not here: the staged file's size is the only truth about that. */

@@ -55,6 +55,15 @@ test('rows of the first format open: the backup choices and the ledger hold, and
     expect(phone.backup.store.getState()).toMatchObject({ total: 2, backedUp: 1, missing: 1 });
 });
 
+test('rows of the first format open: a video keeps the place where it was left', async () => {
+    storeFirstFormat();
+    const { ResumePoints } = require('@/lib/services/playback/resumePoints');
+    const points = new ResumePoints(home.stack.account.id);
+    await points.restore();
+
+    expect(points.positionOf({ deviceId: home.stack.deviceId, path: '/Films/trip.mp4', size: 9000 })).toBe(754);
+});
+
 test('with 100,000 Live Photos no row passes 1 MB, all fit on Android, and one more upload writes little', async () => {
     const { openLedger, recordDelivery } = require('@/lib/services/backup/ledger');
     const ledger = await openLedger(home.stack.account.id, home.stack.deviceId);
