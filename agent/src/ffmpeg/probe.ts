@@ -3,7 +3,7 @@ import { ApiError, kindOf } from '@nfa/common';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import type { Located } from '../share/share.ts';
-import { versionKey } from '../share/stamp.ts';
+import { versionKey } from '../share/versions.ts';
 import { factsFromReport, type MediaFacts, REPORT_ENTRIES } from './mediaFacts.ts';
 import { inputArgs, runProgram } from './programs.ts';
 import { damagedMedia } from './refusals.ts';

@@ -5,7 +5,7 @@ import { ApiError, baseName, KIB, MESSAGES } from '@nfa/common';
 import type { Request, Response } from 'express';
 import { READ_FLAGS } from '../share/openFlags.ts';
 import type { Located } from '../share/share.ts';
-import { entityTagOf } from '../share/stamp.ts';
+import { entityTagOf } from '../share/versions.ts';
 import { clientHolds, listsTag } from './entityTags.ts';
 import { mimeTypeOf } from './mimeTypes.ts';
 

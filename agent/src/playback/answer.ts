@@ -3,7 +3,7 @@ import type { MediaFacts } from '../ffmpeg/mediaFacts.ts';
 import { probe, probeWithLength } from '../ffmpeg/probe.ts';
 import { isRefusal } from '../ffmpeg/refusals.ts';
 import type { Located, Share } from '../share/share.ts';
-import { versionKey } from '../share/stamp.ts';
+import { versionKey } from '../share/versions.ts';
 import { folderCoverOf } from '../songs/folderCover.ts';
 import { readSongTags } from '../songs/songTags.ts';
 import { planConversion, segmentAt } from './conversion.ts';

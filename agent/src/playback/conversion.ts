@@ -1,7 +1,7 @@
 import { ApiError } from '@nfa/common';
 import { type MediaFacts, type Ratio, valueOf } from '../ffmpeg/mediaFacts.ts';
 import type { Located } from '../share/share.ts';
-import { versionKey } from '../share/stamp.ts';
+import { versionKey } from '../share/versions.ts';
 import type { ConvertedQuality } from './qualities.ts';
 
 export const AAC_FRAME_SAMPLES = 1024;

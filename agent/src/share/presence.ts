@@ -5,8 +5,8 @@ import { createLog, messageOf } from '@nfa/common/server/log';
 import { StartupError } from '@nfa/common/server/systemErrors';
 import { z } from 'zod';
 import { isHiddenName, OWN_FOLDER } from './hiddenNames.ts';
-import { stampOf } from './stamp.ts';
 import { readVersionedJson, writeVersionedJson } from './versionedJson.ts';
+import { stampOf } from './versions.ts';
 
 const log = createLog('share');
 

@@ -18,8 +18,6 @@ import { assertNotHidden, isHiddenName } from './hiddenNames.ts';
 import { Presence } from './presence.ts';
 import { syncFolder } from './syncFolder.ts';
 
-export { OWN_FOLDER } from './hiddenNames.ts';
-
 /** Something that exists inside the share. */
 export interface Located {
     /** As clients know it. */

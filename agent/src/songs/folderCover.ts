@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { joinPath, parentPath } from '@nfa/common';
 import { LRUCache } from 'lru-cache';
 import type { Located, Share } from '../share/share.ts';
-import { versionKey } from '../share/stamp.ts';
+import { versionKey } from '../share/versions.ts';
 
 const COVER_NAME = /^(cover|folder|front|album|albumart)\.(jpe?g|png|webp)$/i;
 

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { type ApiError, GIB } from '@nfa/common';
 import { LRUCache } from 'lru-cache';
 import { isRefusal } from '../ffmpeg/refusals.ts';
-import { versionKey } from '../share/stamp.ts';
+import { versionKey } from '../share/versions.ts';
 import { DiskCache } from './diskCache.ts';
 import type { IsWanted } from './newestFirst.ts';
 import { ThumbnailRenderer, type ThumbnailRequest } from './renderer.ts';

@@ -1,7 +1,7 @@
 import { joinPath, type UploadCheck, type UploadCheckResult } from '@nfa/common';
 import type { Located } from '../share/share.ts';
+import { forEachAtOnce } from './forEachAtOnce.ts';
 import type { UploadParts } from './parts.ts';
-import { forEachAtOnce } from './slowWork.ts';
 import type { Content } from './storedHashes.ts';
 
 const FILES_AT_ONCE = 16;

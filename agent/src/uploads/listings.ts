@@ -2,7 +2,7 @@ import { readdir, stat } from 'node:fs/promises';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import type { Share } from '../share/share.ts';
-import { stampOf } from '../share/stamp.ts';
+import { stampOf } from '../share/versions.ts';
 
 const MOST_NAMES = 500_000;
 const KEEP_MS = 10 * 60_000;

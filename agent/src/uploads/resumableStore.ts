@@ -9,7 +9,8 @@ import { checkUploads } from './check.ts';
 import type { UploadParts } from './parts.ts';
 import { checksumMismatch, parseUploadFields, publish } from './publish.ts';
 import type { Resumable } from './records.ts';
-import { SharedWork, unlessSlow } from './slowWork.ts';
+import { SharedWork } from './sharedWork.ts';
+import { unlessSlow } from './slowWork.ts';
 import { RESUMABLE_FOR_MS } from './staging.ts';
 
 function uploadGone(): ApiError {

@@ -1,19 +1,14 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, createWriteStream, type Stats } from 'node:fs';
+import { createWriteStream, type Stats } from 'node:fs';
 import { open, rm, stat } from 'node:fs/promises';
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { KIB } from '@nfa/common';
-import { stampOf } from '../share/stamp.ts';
+import { stampOf } from '../share/versions.ts';
+import { sha256OfFile } from './sha256OfFile.ts';
 
 /** Chunks that wait longer outlive the collector's cheap passes, and then pile up by tens of megabytes. */
 const WRITE_BUFFER_BYTES = 128 * KIB;
-
-export async function sha256OfFile(realPath: string): Promise<string> {
-    const hash = createHash('sha256');
-    for await (const chunk of createReadStream(realPath, { highWaterMark: 256 * KIB })) hash.update(chunk as Buffer);
-    return hash.digest('hex');
-}
 
 /** A plain pipeline would drop the bytes that wait to be written when the source breaks off. */
 async function writeAll(

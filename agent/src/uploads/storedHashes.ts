@@ -10,11 +10,11 @@ import PQueue from 'p-queue';
 import type { SizedFile } from '../catalog/queries/search.ts';
 import { undefinedIfMissing } from '../share/fileErrors.ts';
 import type { Share } from '../share/share.ts';
-import { stampOf } from '../share/stamp.ts';
 import { syncFolder } from '../share/syncFolder.ts';
+import { stampOf } from '../share/versions.ts';
 import type { FileHash, UploadRecords } from './records.ts';
-import { SharedWork } from './slowWork.ts';
-import { sha256OfFile } from './stagedFile.ts';
+import { sha256OfFile } from './sha256OfFile.ts';
+import { SharedWork } from './sharedWork.ts';
 
 const log = createLog('uploads');
 

@@ -1,7 +1,7 @@
 import type { FileSort, FilesQuery } from '@nfa/common';
 import { LRUCache } from 'lru-cache';
 import { isUndecodable, type Located, type Share } from '../../share/share.ts';
-import { stampOf } from '../../share/stamp.ts';
+import { stampOf } from '../../share/versions.ts';
 import { readCursor, writeCursor, type Listing } from '../cursor.ts';
 import type { Listed } from '../entries.ts';
 import { SORT_COLUMNS, sortKeyOf } from '../sortKey.ts';

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiError, ROOT_PATH } from '@nfa/common';
 import type { Located, Share } from '../../share/share.ts';
-import { stampOf } from '../../share/stamp.ts';
+import { stampOf } from '../../share/versions.ts';
 import { MetadataReader } from '../metadata/metadataReader.ts';
 import { loadGivenDates } from '../store/givenDates.ts';
 import type { IndexStore } from '../store/indexStore.ts';

@@ -3,7 +3,7 @@ import { systemCodeOf } from '@nfa/common/server/systemErrors';
 import PQueue from 'p-queue';
 import { undefinedIfMissing } from '../../share/fileErrors.ts';
 import { isUndecodable, type Located, type Share } from '../../share/share.ts';
-import { stampOf } from '../../share/stamp.ts';
+import { stampOf } from '../../share/versions.ts';
 import { inspectNames, readFolder, toDiskEntry } from '../disk/readFolder.ts';
 import type { IndexStore } from '../store/indexStore.ts';
 import { folderIdOf, indexedNames, renameFolder, saveEntries, saveFolderTime } from '../store/names.ts';

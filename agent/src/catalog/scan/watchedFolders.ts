@@ -3,7 +3,7 @@ import { baseName, joinPath, parentPath, ROOT_PATH } from '@nfa/common';
 import { createLog } from '@nfa/common/server/log';
 import { systemCodeOf } from '@nfa/common/server/systemErrors';
 import type { Located, Share } from '../../share/share.ts';
-import { stampOf } from '../../share/stamp.ts';
+import { stampOf } from '../../share/versions.ts';
 
 const log = createLog('index');
 

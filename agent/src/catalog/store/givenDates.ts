@@ -5,8 +5,9 @@ import { createLog } from '@nfa/common/server/log';
 import { parseJson } from '@nfa/common/server/parseJson';
 import { z } from 'zod';
 import { undefinedIfMissing } from '../../share/fileErrors.ts';
+import { OWN_FOLDER } from '../../share/hiddenNames.ts';
 import { APPEND_FLAGS, READ_FLAGS } from '../../share/openFlags.ts';
-import { OWN_FOLDER, type Share } from '../../share/share.ts';
+import { type Share } from '../../share/share.ts';
 import type { DiskEntry } from '../disk/readFolder.ts';
 import type { IndexStore } from './indexStore.ts';
 
