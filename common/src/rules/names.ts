@@ -5,7 +5,7 @@ import { utf8Length } from './text.ts';
 const RESERVED_CHARACTERS = /[/\\:*?"<>|]/gu;
 const UNPRINTABLE_CHARACTERS = /[\p{Cc}\p{Cs}]/gu;
 
-/** The rule for names that the user makes. Existing files open whatever they are called. */
+/** Only for names that the user makes: one that is already on the disk is never checked against it. */
 export const newNameSchema = z
     .string('Enter a name')
     .refine((name) => name.trim() !== '', 'Enter a name')

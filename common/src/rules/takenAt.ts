@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** The camera's wall clock, with its offset where known. It is never converted to another zone. */
+/** The time that the camera showed, and its zone's offset if it recorded one. It stays in that zone. */
 export const takenAtSchema = z
     .string()
     .trim()

@@ -17,7 +17,7 @@ export interface Page<Entry> {
     entries: Entry[];
     total: number;
     nextCursor: string | null;
-    /** True until the first scan of the share, metadata included, has finished. */
+    /** The agent has yet to read every name, date and tag once, so more entries may come. */
     indexing: boolean;
 }
 

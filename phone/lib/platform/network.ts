@@ -1,6 +1,6 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
-/** `wifi` is Wi-Fi or Ethernet that is not metered; `metered` is mobile data or any link that the system marks so. */
+/** `metered` is mobile data or any link that the system marks so. Other Wi-Fi, and Ethernet, are `wifi`. */
 export type NetworkKind = 'offline' | 'metered' | 'wifi' | 'unknown';
 
 export interface Network {

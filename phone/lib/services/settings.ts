@@ -6,7 +6,7 @@ import { records } from './storage/records';
 const SETTINGS_KEY = 'settings';
 
 export interface Settings {
-    /** Null until the user chooses: original on Wi-Fi and medium elsewhere. */
+    /** Null leaves the choice to the network: see `wantedQuality`. */
     streamQuality: StreamQuality | null;
     wifiOnlyDownloads: boolean;
     cacheLimitMb: number;
