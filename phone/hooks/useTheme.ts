@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
-import { Platform, useColorScheme } from 'react-native';
+import { Appearance, Platform } from 'react-native';
+import { create } from 'zustand';
 import { MATERIAL_PALETTES, STANDARD_PALETTES, VIEWER_PAGE, type Palette } from '@/constants/colors';
 
 export interface Theme {
@@ -15,8 +16,12 @@ const VIEWER: Theme = { colors: { ...PALETTES.dark, page: VIEWER_PAGE }, isDark:
 /** True in viewers and over pictures, which are dark whatever the system's theme. */
 export const ViewerThemeContext = createContext(false);
 
+// One listener, and not useColorScheme in each component: that asks the browser at every render, and Chromium
+// drops the change event when it is asked in the moment of the switch, which leaves a screen half light, half dark.
+const useSystemTheme = create<Theme>(() => (Appearance.getColorScheme() === 'dark' ? DARK : LIGHT));
+Appearance.addChangeListener(({ colorScheme }) => useSystemTheme.setState(colorScheme === 'dark' ? DARK : LIGHT, true));
+
 export function useTheme(): Theme {
-    const scheme = useColorScheme();
-    if (use(ViewerThemeContext)) return VIEWER;
-    return scheme === 'dark' ? DARK : LIGHT;
+    const system = useSystemTheme();
+    return use(ViewerThemeContext) ? VIEWER : system;
 }
