@@ -5,11 +5,13 @@ import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/constants/icons';
 import { DeviceIdContext } from '@/hooks/useDeviceId';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useTheme } from '@/hooks/useTheme';
 import type { ScreenProps, TabName, TabRoutes } from './routes';
 import { TabStack } from './TabStack';
 
 const TAB_BAR_HEIGHT = 56;
+const SHORT_TAB_BAR_HEIGHT = 46;
 const TABS: [TabName, IconName][] = [
     ['Files', 'folder'],
     ['Photos', 'photos'],
@@ -32,6 +34,7 @@ function renderTabBar(bar: BottomTabBarProps): ReactElement {
 export function DeviceTabs({ route }: ScreenProps<'Device'>): ReactElement {
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
+    const height = useIsShort() ? SHORT_TAB_BAR_HEIGHT : TAB_BAR_HEIGHT;
     return (
         <DeviceIdContext value={route.params.deviceId}>
             <Tabs.Navigator
@@ -40,7 +43,7 @@ export function DeviceTabs({ route }: ScreenProps<'Device'>): ReactElement {
                     headerShown: false,
                     tabBarInactiveTintColor: colors.muted,
                     tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
-                    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+                    tabBarStyle: { height: height + insets.bottom },
                 }}
             >
                 {TABS.map(([name, icon]) => (

@@ -12,11 +12,11 @@ export function stackOptions({ navigation }: { navigation: { goBack: () => void 
         ...(Platform.OS === 'web' && {
             headerTitleAlign: 'center',
             headerTitleStyle: { fontWeight: '600' },
+            // Makes a long title leave room for the buttons beside it.
+            headerBackButtonDisplayMode: 'default',
             // The web's stock back button is smaller than a thumb.
             headerLeft: ({ canGoBack }) =>
-                canGoBack && (
-                    <IconButton icon="back" label="Back" onPress={navigation.goBack} style={{ marginLeft: 6 }} />
-                ),
+                canGoBack && <IconButton icon="chevronLeft" label="Back" tone="accent" onPress={navigation.goBack} />,
         }),
     };
 }

@@ -27,8 +27,6 @@ export function TabStack({ first }: { first: TabName }): ReactElement {
                 ...stackOptions({ navigation }),
                 ...(navigation.getState().routes[0]?.key === route.key && {
                     headerTitleAlign: 'center',
-                    // Makes a long title leave room for a back button with a word on it.
-                    headerBackButtonDisplayMode: 'default',
                     headerLeft: () => <BackToDevices />,
                 }),
             })}

@@ -2,7 +2,7 @@ import type { Album } from '@nfa/common';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { Thumbnail } from '@/components/files/Thumbnail';
 import { LibraryList } from '@/components/media/LibraryList';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { ListRow } from '@/components/ui/ListRow';
 import { useDeviceId } from '@/hooks/useDeviceId';
 import { useRemoteList } from '@/hooks/useRemote';
@@ -26,7 +26,7 @@ export default function ArtistScreen({ route, navigation }: ScreenProps<'Artist'
                     title={name}
                     details={formatCount(trackCount, 'song')}
                     leading={<Thumbnail entry={cover} size={50} />}
-                    trailing={<Icon name="chevronRight" tone="muted" />}
+                    trailing={<Chevron />}
                     onPress={() => navigation.navigate('Album', { artist, album: name })}
                 />
             )}

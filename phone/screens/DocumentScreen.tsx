@@ -4,6 +4,7 @@ import { OfficeView } from '@/components/documents/OfficeView';
 import { PdfView } from '@/components/documents/PdfView';
 import { TextView } from '@/components/documents/TextView';
 import { FailureView } from '@/components/ui/FailureView';
+import { HeaderActions } from '@/components/ui/HeaderActions';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loading } from '@/components/ui/Loading';
 import { Placeholder } from '@/components/ui/Placeholder';
@@ -22,7 +23,11 @@ export default function DocumentScreen({ route, navigation }: ScreenProps<'Docum
     useLayoutEffect(() => {
         navigation.setOptions({
             title: entry.name,
-            headerRight: () => <IconButton icon="openIn" label="Open in" onPress={() => void openIn(entry)} />,
+            headerRight: () => (
+                <HeaderActions>
+                    <IconButton icon="openIn" label="Open in" onPress={() => void openIn(entry)} />
+                </HeaderActions>
+            ),
         });
     }, [navigation, entry]);
 

@@ -64,7 +64,7 @@ export function lookOf(phase: BackupPhase, state: BackupState, queue: QueueSumma
             return {
                 icon: 'backup',
                 tone: 'muted',
-                advice: 'Switch it on to keep a full-quality copy of every photo and video on your device.',
+                advice: 'Switch it on to keep a full-quality copy of every photo and video on your storage device.',
             };
         case 'looking':
             return { icon: 'search', tone: 'accent' };

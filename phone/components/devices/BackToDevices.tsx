@@ -19,5 +19,5 @@ export function BackToDevices(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    button: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8 },
+    button: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10 },
 });

@@ -16,7 +16,7 @@ interface DeviceListProps {
 }
 
 export function DeviceList({ devices, isStale, add, reload }: DeviceListProps): ReactElement {
-    const columns = Math.min(Math.floor(useWindowDimensions().width / COLUMN_WIDTH) || 1, MOST_COLUMNS);
+    const columns = Math.min(Math.floor(useWindowDimensions().width / COLUMN_WIDTH) || 1, MOST_COLUMNS, devices.length);
     return (
         <ScrollView refreshControl={<PullToRefresh reload={reload} />}>
             <View style={styles.grid}>

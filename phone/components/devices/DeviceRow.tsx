@@ -7,11 +7,10 @@ import { ContextMenu, type MenuAction } from '@/components/ui/ContextMenu';
 import { confirm } from '@/components/ui/dialogs';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuButton } from '@/components/ui/MenuButton';
+import { toastFailure } from '@/components/uploads/toastFailure';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { useDeviceTools } from '@/hooks/useDeviceTools';
 import { formatDateTime, joinDetails } from '@/lib/format';
-import { showToast } from '@/lib/platform/toast';
-import { Failure } from '@/lib/services/api/failure';
 import { unlinkDevice } from '@/lib/services/devices';
 import { refreshWatched } from '@/lib/services/remote/resources';
 import { DevicePicture } from './DevicePicture';
@@ -26,7 +25,7 @@ async function askToUnlink({ id, name }: Device): Promise<void> {
     const message =
         'Its files stay on it, and backup to it stops. To link it again you need its id and admin password.';
     if (!(await confirm({ title: `Unlink ${name}?`, message, confirmLabel: 'Unlink', isDestructive: true }))) return;
-    await unlinkDevice(id).then(refreshWatched, (error: unknown) => showToast(Failure.from(error).message, 'error'));
+    toastFailure(unlinkDevice(id).then(refreshWatched));
 }
 
 export function DeviceRow({ device, isStale }: DeviceRowProps): ReactElement {

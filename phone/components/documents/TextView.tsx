@@ -14,7 +14,11 @@ export function TextView({ text }: { text: string }): ReactElement {
     return (
         <FlashList
             data={blocks}
-            renderItem={({ item }) => <AppText selectable>{item}</AppText>}
+            renderItem={({ item }) => (
+                <AppText selectable style={styles.text}>
+                    {item}
+                </AppText>
+            )}
             tabIndex={0}
             contentContainerStyle={styles.page}
         />
@@ -23,4 +27,5 @@ export function TextView({ text }: { text: string }): ReactElement {
 
 const styles = StyleSheet.create({
     page: { padding: GUTTER },
+    text: { textAlign: 'auto' },
 });

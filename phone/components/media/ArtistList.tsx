@@ -1,7 +1,7 @@
 import type { Artist } from '@nfa/common';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { IconDisc } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { useDeviceId } from '@/hooks/useDeviceId';
@@ -19,7 +19,7 @@ export function ArtistList(): ReactElement {
                     title={name}
                     details={joinDetails(formatCount(albumCount, 'album'), formatCount(trackCount, 'song'))}
                     leading={<IconDisc icon="artist" kind="round" tone="muted" />}
-                    trailing={<Icon name="chevronRight" tone="muted" />}
+                    trailing={<Chevron />}
                     onPress={() => navigation.navigate('Artist', { artist: name })}
                 />
             )}

@@ -7,11 +7,15 @@ import { ScreenList } from '@/components/ui/ScreenList';
 import type { RemoteList } from '@/hooks/useRemote';
 
 const EMPTY = {
-    music: { icon: 'audio', title: 'No music here', message: 'Songs that you put on the device appear by themselves.' },
+    music: {
+        icon: 'audio',
+        title: 'No music yet',
+        message: 'Songs from every folder of the device appear here by artist.',
+    },
     videos: {
         icon: 'video',
-        title: 'No videos here',
-        message: 'Videos that you put on the device appear by themselves.',
+        title: 'No videos yet',
+        message: 'Videos from every folder of the device appear here.',
     },
     indexing: { icon: 'waiting', title: 'Building the library', message: 'The device is still reading its files.' },
 } as const;

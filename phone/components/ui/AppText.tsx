@@ -28,12 +28,18 @@ export function AppText({
                 variants[variant],
                 { color: colors[tone] },
                 weight && { fontWeight: WEIGHTS[weight] },
-                centered && { textAlign: 'center' },
+                centered ? styles.centered : styles.leading,
                 style,
             ]}
         />
     );
 }
+
+const styles = StyleSheet.create({
+    // Or a name in Arabic or Hebrew would stand at the far side of its row, away from its picture and details.
+    leading: { textAlign: 'left' },
+    centered: { textAlign: 'center' },
+});
 
 const variants = StyleSheet.create({
     caption: { fontSize: 12, lineHeight: 18 },

@@ -28,23 +28,25 @@ export function Banner({ message, detail, tone = 'info', icon, action, style }: 
     return (
         <View role="alert" aria-live="polite" style={[styles.banner, { backgroundColor: colors[look.ground] }, style]}>
             <Icon name={icon ?? look.icon} size={20} tone={look.mark} />
-            <View style={styles.texts}>
-                <AppText variant="detail" weight="medium" tone={look.text}>
-                    {message}
-                </AppText>
-                {detail ? (
-                    <AppText variant="caption" tone={look.text}>
-                        {detail}
+            <View style={styles.body}>
+                <View style={styles.texts}>
+                    <AppText variant="detail" weight="medium" tone={look.text}>
+                        {message}
                     </AppText>
-                ) : null}
+                    {detail ? (
+                        <AppText variant="caption" tone={look.text}>
+                            {detail}
+                        </AppText>
+                    ) : null}
+                </View>
+                {action && (
+                    <Touchable onPress={action.onPress} disabled={action.isBusy} style={styles.action}>
+                        <AppText variant="detail" weight="semibold" tone={look.link} centered>
+                            {action.label}
+                        </AppText>
+                    </Touchable>
+                )}
             </View>
-            {action && (
-                <Touchable onPress={action.onPress} disabled={action.isBusy} style={styles.action}>
-                    <AppText variant="detail" weight="semibold" tone={look.link} centered>
-                        {action.label}
-                    </AppText>
-                </Touchable>
-            )}
         </View>
     );
 }
@@ -58,6 +60,8 @@ const styles = StyleSheet.create({
         paddingHorizontal: GUTTER,
         borderRadius: 16,
     },
-    texts: { flex: 1, paddingVertical: 10 },
-    action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: '40%', justifyContent: 'center' },
+    // The action drops under the text when it would squeeze it.
+    body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: 10 },
+    action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
 });

@@ -5,6 +5,7 @@ import type { IconName } from '@/constants/icons';
 import { GUTTER, HAIRLINE } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
+import { Chevron } from './Chevron';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -47,7 +48,7 @@ export function FormRow({ label, detail, icon, value, tone, disabled, onPress, c
                         </AppText>
                     ) : null}
                 </View>
-                {children ?? (onPress && !tone && <Icon name="chevronRight" size={20} tone="muted" />)}
+                {children ?? (onPress && !tone && <Chevron />)}
             </View>
         </View>
     );

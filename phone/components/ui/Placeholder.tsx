@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
@@ -15,14 +16,21 @@ interface PlaceholderProps {
     children?: ReactNode;
 }
 
-/** Fills a screen that is empty or has failed. */
+/** Fills a screen that is empty or has failed, and scrolls where large text or a keyboard leaves it too little room. */
 export function Placeholder({ icon, title, message, action, children }: PlaceholderProps): ReactElement {
     const { colors } = useTheme();
+    const isShort = useIsShort();
     return (
-        <View style={styles.placeholder}>
-            <View style={[styles.disc, { backgroundColor: colors.sheet }]}>
-                <Icon name={icon} size={36} tone="muted" />
-            </View>
+        <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.placeholder}
+        >
+            {!isShort && (
+                <View style={[styles.disc, { backgroundColor: colors.sheet }]}>
+                    <Icon name={icon} size={36} tone="muted" />
+                </View>
+            )}
             <AppText role="heading" variant="heading" centered style={styles.text}>
                 {title}
             </AppText>
@@ -33,7 +41,7 @@ export function Placeholder({ icon, title, message, action, children }: Placehol
             ) : null}
             {action && <Button {...action} style={styles.action} />}
             {children}
-        </View>
+        </ScrollView>
     );
 }
 

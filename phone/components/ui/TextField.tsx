@@ -22,13 +22,13 @@ export function TextField({
     const { colors } = useTheme();
     const [isFocused, setFocused] = useState(false);
     const [isRevealed, setRevealed] = useState(false);
-    const restingBorder = error ? colors.danger : colors.outline;
+    const outline = isFocused ? colors.text : colors.outline;
     return (
         <View style={styles.field}>
             <AppText variant="detail" weight="medium" aria-hidden>
                 {label}
             </AppText>
-            <View style={[styles.box, { borderColor: isFocused ? colors.text : restingBorder }]}>
+            <View style={[styles.box, { borderColor: error ? colors.danger : outline }]}>
                 <TextInput
                     aria-label={label}
                     autoCapitalize="none"
