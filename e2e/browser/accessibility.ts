@@ -25,8 +25,10 @@ function smallControls(page: Page): Promise<string[]> {
     );
 }
 
-/** No serious or critical axe violation, no control under 44 dp, and nothing that makes the page scroll sideways. */
-export async function expectAccessible(page: Page) {
+async function seriousViolations(page: Page, colorScheme: 'light' | 'dark'): Promise<string[]> {
+    await page.emulateMedia({ colorScheme });
+    // The app hears of the new theme with the next frame.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     // Text that is still fading in would count as poor contrast.
     await page.waitForFunction(() =>
         document
@@ -34,10 +36,18 @@ export async function expectAccessible(page: Page) {
             .every(({ playState, effect }) => playState !== 'running' || effect?.getTiming().iterations === Infinity),
     );
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ iframes: false }).analyze();
-    const serious = violations
+    return violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
         .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`));
-    expect(serious, 'axe violations').toEqual([]);
+}
+
+/**
+ * No serious or critical axe violation in either theme, no control under 44 dp, and nothing that makes the page
+ * scroll sideways. It leaves the page light.
+ */
+export async function expectAccessible(page: Page) {
+    expect(await seriousViolations(page, 'dark'), 'axe violations in the dark theme').toEqual([]);
+    expect(await seriousViolations(page, 'light'), 'axe violations in the light theme').toEqual([]);
     expect(await smallControls(page), 'controls under 44 dp').toEqual([]);
     expect(await page.evaluate(() => document.documentElement.scrollWidth - innerWidth), 'overflow').toBe(0);
 }
