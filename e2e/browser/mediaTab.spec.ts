@@ -5,7 +5,7 @@ import { WebPlayer } from './webPlayer.ts';
 
 test('Media lists music by artist and album, and videos, and feeds both players', async ({ page, app, stack }) => {
     await app.openDevice(stack, 'Media');
-    await expect(app.text('No music here')).toBeVisible();
+    await expect(app.text('No music yet')).toBeVisible();
 
     const tags = { title: 'Opener', artist: 'Guest', album_artist: 'Various', album: 'Hits' };
     await generateSong(join(stack.share, 'a.mp3'), { seconds: 90, tags });

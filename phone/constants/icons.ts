@@ -4,6 +4,7 @@ import type { SFSymbol } from 'expo-symbols';
 type Glyphs = readonly [ios: SFSymbol, material: keyof typeof MaterialIcons.glyphMap];
 
 export const ICONS = {
+    back: ['chevron.left', 'arrow-back-ios-new'],
     chevronLeft: ['chevron.left', 'chevron-left'],
     chevronRight: ['chevron.right', 'chevron-right'],
     chevronDown: ['chevron.down', 'expand-more'],

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
-import { IconButton } from '@/components/ui/IconButton';
+import { BackButton } from '@/components/ui/BackButton';
 import type { Routes } from './routes';
 
 export const Stack = createNativeStackNavigator<Routes>();
@@ -15,8 +15,7 @@ export function stackOptions({ navigation }: { navigation: { goBack: () => void 
             // Makes a long title leave room for the buttons beside it.
             headerBackButtonDisplayMode: 'default',
             // The web's stock back button is smaller than a thumb.
-            headerLeft: ({ canGoBack }) =>
-                canGoBack && <IconButton icon="chevronLeft" label="Back" tone="accent" onPress={navigation.goBack} />,
+            headerLeft: ({ canGoBack }) => canGoBack && <BackButton onPress={navigation.goBack} />,
         }),
     };
 }

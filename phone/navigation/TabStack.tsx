@@ -1,6 +1,6 @@
 import { ROOT_PATH } from '@nfa/common';
 import type { ReactElement } from 'react';
-import { BackToDevices } from '@/components/devices/BackToDevices';
+import { BackButton } from '@/components/ui/BackButton';
 import AlbumScreen from '@/screens/AlbumScreen';
 import ArtistScreen from '@/screens/ArtistScreen';
 import BackupScreen from '@/screens/BackupScreen';
@@ -27,7 +27,7 @@ export function TabStack({ first }: { first: TabName }): ReactElement {
                 ...stackOptions({ navigation }),
                 ...(navigation.getState().routes[0]?.key === route.key && {
                     headerTitleAlign: 'center',
-                    headerLeft: () => <BackToDevices />,
+                    headerLeft: () => <BackButton to="Devices" onPress={() => navigation.popTo('Devices')} />,
                 }),
             })}
         >

@@ -17,7 +17,7 @@ export function actionOf(offer: NonNullable<Notice['offer']>, stream: Stream): A
         case 'original':
             return { label: `Play original (${formatSize(offer.size)})`, onPress: () => stream.playOriginal() };
         case 'openIn':
-            return { label: `Open in… (${formatSize(offer.size)})`, onPress: () => void openIn(stream.entry) };
+            return { label: `Open in (${formatSize(offer.size)})`, onPress: () => void openIn(stream.entry) };
         case 'quality':
             return {
                 label: `Switch to ${QUALITY_NAMES[offer.quality]}`,

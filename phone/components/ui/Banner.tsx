@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { GUTTER, TOUCH_TARGET } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
@@ -8,6 +8,8 @@ import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+/** The action drops under the text when it would leave it less room than this. */
+const NARROWEST_TEXT = 160;
 const LOOKS = {
     info: { ground: 'sheet', text: 'text', mark: 'muted', link: 'accent', icon: 'info' },
     warning: { ground: 'sheet', text: 'text', mark: 'warning', link: 'accent', icon: 'warning' },
@@ -24,12 +26,13 @@ interface BannerProps extends Pick<ViewProps, 'style'> {
 
 export function Banner({ message, detail, tone = 'info', icon, action, style }: BannerProps): ReactElement {
     const { colors } = useTheme();
+    const { fontScale } = useWindowDimensions();
     const look = LOOKS[tone];
     return (
         <View role="alert" aria-live="polite" style={[styles.banner, { backgroundColor: colors[look.ground] }, style]}>
             <Icon name={icon ?? look.icon} size={20} tone={look.mark} />
             <View style={styles.body}>
-                <View style={styles.texts}>
+                <View style={[styles.texts, { flexBasis: NARROWEST_TEXT * fontScale }]}>
                     <AppText variant="detail" weight="medium" tone={look.text}>
                         {message}
                     </AppText>
@@ -60,8 +63,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: GUTTER,
         borderRadius: 16,
     },
-    // The action drops under the text when it would squeeze it.
     body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
-    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: 10 },
+    texts: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
     action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
 });

@@ -5,7 +5,7 @@ import { Placeholder } from './Placeholder';
 
 const OUTAGE_ADVICE: Record<Outage, string> = {
     offline: 'Connect to Wi-Fi or mobile data. Saved files open without a connection.',
-    gateway_down: 'The server does not answer. Saved files still open.',
+    gateway_down: 'Try again in a moment. Saved files open without the server.',
     device_unreachable: 'Check that it is switched on and connected to the Internet.',
 };
 

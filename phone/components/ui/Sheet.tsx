@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FORM_WIDTH, GUTTER, TOUCH_TARGET } from '@/constants/layout';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Divider } from './Divider';
@@ -23,6 +24,7 @@ export function Sheet({ title, isOpen, onClose, isCompact, footer, children }: S
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
     const { width, height } = useWindowDimensions();
+    const isShort = useIsShort();
     if (!isOpen) return null;
 
     const isFloating = Math.min(width, height) > FORM_WIDTH;
@@ -58,7 +60,7 @@ export function Sheet({ title, isOpen, onClose, isCompact, footer, children }: S
                 {footer ? (
                     <>
                         <Divider />
-                        <View style={styles.footer}>{footer}</View>
+                        <View style={[styles.footer, isShort && styles.sideBySide]}>{footer}</View>
                     </>
                 ) : null}
             </View>
@@ -86,4 +88,5 @@ const styles = StyleSheet.create({
     body: { flex: 1 },
     compactBody: { flexShrink: 1 },
     footer: { padding: GUTTER, gap: 8 },
+    sideBySide: { flexDirection: 'row-reverse', justifyContent: 'space-between', paddingVertical: 8 },
 });
