@@ -34,7 +34,7 @@ async function goToJune2022(app: WebApp) {
     await app.button(/choose a month$/).click();
     await app.button('Earlier year').click();
     await app.button('Earlier year').click();
-    await app.button('June 2022, 11 photos').click();
+    await app.button('Jun, 11 photos').click();
 }
 
 test('Acceptance 11: a date on the calendar scrolls to its group, loading no months between', async ({ app, page }) => {

@@ -25,6 +25,8 @@ export const ICONS = {
     file: ['doc.fill', 'insert-drive-file'],
     document: ['doc.text.fill', 'description'],
     pdf: ['doc.richtext.fill', 'picture-as-pdf'],
+    spreadsheet: ['tablecells.fill', 'table-chart'],
+    presentation: ['chart.bar.doc.horizontal.fill', 'insert-chart'],
     photo: ['photo.fill', 'image'],
     photos: ['photo.fill.on.rectangle.fill', 'photo-library'],
     livePhoto: ['livephoto', 'motion-photos-on'],

@@ -6,6 +6,7 @@ import { EntryList } from '@/components/files/EntryList';
 import { FolderMenu } from '@/components/files/FolderMenu';
 import { SearchBar } from '@/components/files/SearchBar';
 import { ViewControls } from '@/components/files/ViewControls';
+import { HeaderActions } from '@/components/ui/HeaderActions';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { RemoteView } from '@/components/ui/RemoteView';
 import { GUTTER } from '@/constants/layout';
@@ -39,7 +40,11 @@ export default function FilesScreen({ route, navigation }: ScreenProps<'Files'>)
     useLayoutEffect(() => {
         navigation.setOptions({
             title: baseName(path) || (deviceName ?? 'Files'),
-            headerRight: () => <FolderMenu path={path} isReadOnly={hasFailed} onRefresh={reload} />,
+            headerRight: () => (
+                <HeaderActions>
+                    <FolderMenu path={path} isReadOnly={hasFailed} onRefresh={reload} />
+                </HeaderActions>
+            ),
         });
     }, [navigation, path, deviceName, hasFailed, reload]);
 

@@ -1,8 +1,9 @@
 import type { PhotoOrder } from '@nfa/common';
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { IndexingNote } from '@/components/files/IndexingNote';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { Button } from '@/components/ui/Button';
+import { HeaderActions } from '@/components/ui/HeaderActions';
 import { IconButton } from '@/components/ui/IconButton';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { RemoteView } from '@/components/ui/RemoteView';
@@ -29,10 +30,11 @@ export default function PhotosScreen({ navigation }: ScreenProps<'Photos'>): Rea
     useLayoutEffect(() => {
         navigation.setOptions({
             headerRight: () => (
-                <View style={styles.actions}>
-                    <IconButton
-                        icon="sort"
-                        label={`Sort, ${order} first`}
+                <HeaderActions>
+                    <Button
+                        kind="quiet"
+                        label="Sort"
+                        aria-label={`Sort, ${order} first`}
                         disabled={!canAct}
                         onPress={() => sortBy(order === 'newest' ? 'oldest' : 'newest')}
                     />
@@ -42,7 +44,7 @@ export default function PhotosScreen({ navigation }: ScreenProps<'Photos'>): Rea
                         disabled={!canAct}
                         onPress={() => navigation.navigate('Slideshow', { deviceId, from: shownDay.current })}
                     />
-                </View>
+                </HeaderActions>
             ),
         });
     }, [navigation, deviceId, order, canAct]);
@@ -67,7 +69,3 @@ export default function PhotosScreen({ navigation }: ScreenProps<'Photos'>): Rea
         </RemoteView>
     );
 }
-
-const styles = StyleSheet.create({
-    actions: { flexDirection: 'row' },
-});

@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -8,6 +7,7 @@ import { IntervalMenu } from '@/components/photos/IntervalMenu';
 import { Banner } from '@/components/ui/Banner';
 import { FailureView } from '@/components/ui/FailureView';
 import { IconButton } from '@/components/ui/IconButton';
+import { KeepAwake } from '@/components/ui/KeepAwake';
 import { Loading } from '@/components/ui/Loading';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { ViewerStatusBar } from '@/components/ui/ViewerStatusBar';
@@ -21,11 +21,6 @@ import type { ScreenProps } from '@/navigation/routes';
 export type SlideshowParams = { deviceId: string; from?: string };
 
 const FADE_MS = 600;
-
-function StayAwake(): null {
-    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-    return null;
-}
 
 export default function SlideshowScreen({ route, navigation }: ScreenProps<'Slideshow'>): ReactElement {
     const { shown, shownCount, failure, hasNoPictures, isPaused, togglePause, restart } = useSlideshow(
@@ -48,7 +43,7 @@ export default function SlideshowScreen({ route, navigation }: ScreenProps<'Slid
     return (
         <View style={styles.fill}>
             <ViewerStatusBar isHidden={!hasControls} />
-            {shown && !isPaused && <StayAwake />}
+            {shown && !isPaused && <KeepAwake />}
             {shown ? (
                 <Pressable
                     role="button"

@@ -16,6 +16,7 @@ interface BreadcrumbProps {
 export function Breadcrumb({ path, onOpen }: BreadcrumbProps): ReactElement {
     const strip = useRef<ComponentRef<typeof ScrollView>>(null);
     const segments = pathSegments(path);
+    const showEnd = (): void => strip.current?.scrollToEnd({ animated: false });
     return (
         <ScrollView
             ref={strip}
@@ -23,7 +24,8 @@ export function Breadcrumb({ path, onOpen }: BreadcrumbProps): ReactElement {
             role="navigation"
             aria-label="Folder path"
             showsHorizontalScrollIndicator={false}
-            onContentSizeChange={() => strip.current?.scrollToEnd({ animated: false })}
+            onContentSizeChange={showEnd}
+            onLayout={showEnd}
             style={styles.strip}
             contentContainerStyle={styles.crumbs}
         >

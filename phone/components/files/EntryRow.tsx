@@ -1,6 +1,6 @@
 import type { FileEntry } from '@nfa/common';
 import type { ComponentProps, ReactElement } from 'react';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatDate, formatSize, joinDetails } from '@/lib/format';
 import { Thumbnail } from './Thumbnail';
@@ -23,7 +23,7 @@ export function EntryRow({
             title={title}
             details={details}
             leading={<Thumbnail entry={entry} size={40} />}
-            trailing={entry.isFolder && <Icon name="chevronRight" size={20} tone="muted" />}
+            trailing={entry.isFolder && <Chevron />}
             {...row}
         />
     );

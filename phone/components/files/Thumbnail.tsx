@@ -1,4 +1,4 @@
-import { documentFormatOf, kindOf, type FileEntry, type FileKind } from '@nfa/common';
+import { extensionOf, kindOf, type FileEntry, type FileKind } from '@nfa/common';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -9,6 +9,8 @@ import { ThumbnailImage } from './ThumbnailImage';
 import { useThumbnailAttempts } from './useThumbnailAttempts';
 
 const KINDS_WITH_PICTURES: FileKind[] = ['photo', 'video', 'audio'];
+const SPREADSHEETS = ['xls', 'xlsx', 'ods', 'numbers', 'csv', 'tsv'];
+const PRESENTATIONS = ['ppt', 'pptx', 'odp'];
 
 interface ThumbnailProps {
     entry: FileEntry;
@@ -19,7 +21,10 @@ interface ThumbnailProps {
 }
 
 function iconOf({ name }: FileEntry, kind: FileKind): IconName {
-    if (documentFormatOf(name) === 'pdf') return 'pdf';
+    const extension = kind === 'document' ? extensionOf(name) : '';
+    if (extension === 'pdf') return 'pdf';
+    if (SPREADSHEETS.includes(extension)) return 'spreadsheet';
+    if (PRESENTATIONS.includes(extension)) return 'presentation';
     return kind === 'other' ? 'file' : kind;
 }
 

@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { GUTTER, TOUCH_TARGET } from '@/constants/layout';
+import { useIsShort } from '@/hooks/useIsShort';
 import { formatMonth, monthOf } from '@/lib/services/photos/calendar';
 import type { Timeline } from '@/lib/services/photos/timeline';
 import { DayStrip } from './DayStrip';
@@ -19,6 +20,7 @@ export interface CalendarProps {
 /** Its arrows pass over months that have no photos. */
 export const CalendarStrip = memo(function CalendarStrip({ timeline, day, onPick }: CalendarProps): ReactElement {
     const [isPickingMonth, setIsPickingMonth] = useState(false);
+    const isShort = useIsShort();
     const month = monthOf(day);
     const { months } = timeline;
     const [earlier, later] = [months[months.indexOf(month) - 1], months[months.indexOf(month) + 1]];
@@ -29,8 +31,8 @@ export const CalendarStrip = memo(function CalendarStrip({ timeline, day, onPick
     };
 
     return (
-        <View>
-            <View style={styles.months}>
+        <View style={isShort && styles.oneLine}>
+            <View style={[styles.months, isShort && styles.besideDays]}>
                 <Touchable
                     aria-label={`${formatMonth(month)}, choose a month`}
                     onPress={() => setIsPickingMonth(true)}
@@ -68,6 +70,8 @@ export const CalendarStrip = memo(function CalendarStrip({ timeline, day, onPick
 });
 
 const styles = StyleSheet.create({
+    oneLine: { flexDirection: 'row' },
+    besideDays: { width: 296 },
     months: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 6 },
     month: { flex: 1, minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 4 },
     name: { flexShrink: 1 },

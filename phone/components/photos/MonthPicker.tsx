@@ -6,8 +6,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { GUTTER } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
-import { formatCount, formatNumber } from '@/lib/format';
-import { formatMonth, formatWallClock, monthsOfYear, yearOf } from '@/lib/services/photos/calendar';
+import { formatCount } from '@/lib/format';
+import { formatWallClock, monthsOfYear, yearOf } from '@/lib/services/photos/calendar';
 import type { Timeline } from '@/lib/services/photos/timeline';
 
 interface MonthPickerProps {
@@ -46,20 +46,21 @@ export function MonthPicker({ timeline, month: shownMonth, onPick, onClose }: Mo
                 <View style={styles.months}>
                     {monthsOfYear(year).map((month) => {
                         const count = timeline.groupsIn(month).reduce((sum, group) => sum + group.count, 0);
+                        const [name, photos] = [formatWallClock(month, 'MMM'), formatCount(count, 'photo')];
                         const isShown = month === shownMonth;
                         return (
                             <Touchable
                                 key={month}
-                                aria-label={`${formatMonth(month)}, ${formatCount(count, 'photo')}`}
+                                aria-label={`${name}, ${photos}`}
                                 disabled={count === 0}
                                 onPress={() => onPick(month)}
                                 style={[styles.month, { backgroundColor: isShown ? colors.accent : colors.sheet }]}
                             >
                                 <AppText weight="semibold" tone={isShown ? 'onAccent' : 'text'}>
-                                    {formatWallClock(month, 'MMM')}
+                                    {name}
                                 </AppText>
-                                <AppText variant="caption" tone={isShown ? 'onAccent' : 'muted'}>
-                                    {count > 0 ? formatNumber(count) : '–'}
+                                <AppText variant="caption" tone={isShown ? 'onAccent' : 'muted'} centered>
+                                    {count > 0 ? photos : '–'}
                                 </AppText>
                             </Touchable>
                         );

@@ -1,4 +1,4 @@
-import { kindOf, type Photo } from '@nfa/common';
+import { kindOf } from '@nfa/common';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Thumbnail } from '@/components/files/Thumbnail';
@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useStack } from '@/hooks/useStack';
 import { useTheme, ViewerThemeContext } from '@/hooks/useTheme';
 import { usePhotoAt } from '@/hooks/useTimeline';
-import { formatDuration } from '@/lib/format';
+import { formatDuration, joinDetails } from '@/lib/format';
 import type { PhotoSlot } from '@/lib/services/photos/timeline';
 
 interface PhotoTileProps {
@@ -30,29 +30,31 @@ export function PhotoTile({ slot, size, isOffScreen }: PhotoTileProps): ReactEle
     }
 
     const kind = kindOf(photo) === 'video' ? 'Video' : photo.liveVideoPath ? 'Live Photo' : 'Photo';
+    const duration =
+        kind === 'Video' && photo.durationSec !== undefined ? formatDuration(photo.durationSec) : undefined;
     return (
         <Touchable
-            aria-label={`${kind} ${photo.name}`}
+            aria-label={joinDetails(`${kind} ${photo.name}`, duration)}
             onPress={() => stack.navigate('PhotoViewer', { entry: photo, slot })}
         >
             <Thumbnail entry={photo} size={size} radius={0} isOffScreen={isOffScreen} />
             {kind !== 'Photo' && (
                 <ViewerThemeContext value>
-                    <MotionBadge photo={photo} />
+                    <MotionBadge isLive={kind === 'Live Photo'} duration={duration} />
                 </ViewerThemeContext>
             )}
         </Touchable>
     );
 }
 
-function MotionBadge({ photo: { liveVideoPath, durationSec } }: { photo: Photo }): ReactElement {
+function MotionBadge({ isLive, duration }: { isLive: boolean; duration?: string }): ReactElement {
     const { colors } = useTheme();
     return (
         <View style={[styles.badge, { backgroundColor: colors.scrim }]}>
-            <Icon name={liveVideoPath ? 'livePhoto' : 'play'} size={14} />
-            {!liveVideoPath && durationSec !== undefined && (
+            <Icon name={isLive ? 'livePhoto' : 'play'} size={14} />
+            {duration !== undefined && (
                 <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={1.5}>
-                    {formatDuration(durationSec)}
+                    {duration}
                 </AppText>
             )}
         </View>

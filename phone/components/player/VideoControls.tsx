@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ViewerStatusBar } from '@/components/ui/ViewerStatusBar';
+import { ViewerBar } from '@/components/viewer/ViewerBar';
 import { FORM_WIDTH, GUTTER } from '@/constants/layout';
 import { useFullScreen } from '@/hooks/useFullScreen';
 import { useStream } from '@/hooks/usePlayback';
@@ -41,6 +41,7 @@ export function VideoControls({ stream }: { stream: Stream }): ReactElement {
         backgroundColor: colors.scrim,
         paddingLeft: insets.left + GUTTER,
         paddingRight: insets.right + GUTTER,
+        paddingBottom: insets.bottom + 8,
     };
     return (
         <View style={styles.fill} onPointerMove={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && wake()}>
@@ -53,17 +54,12 @@ export function VideoControls({ stream }: { stream: Stream }): ReactElement {
                 style={[StyleSheet.absoluteFill, !isShown && styles.onTop]}
             />
             <View onTouchStart={wake} onFocus={wake} style={[styles.controls, !isShown && styles.hidden]}>
-                <View style={[styles.row, styles.header, bar, { paddingTop: insets.top + 8 }]}>
-                    <IconButton icon="close" label="Close" kind="round" onPress={() => navigation.goBack()} />
-                    <AppText role="heading" weight="semibold" numberOfLines={1} style={styles.fill}>
-                        {stream.entry.name}
-                    </AppText>
-                </View>
+                <ViewerBar title={stream.entry.name} onClose={() => navigation.goBack()} style={styles.header} />
                 {!isHalted && <StreamNotice stream={stream} style={styles.notice} />}
                 <VideoCentre stream={stream} isHalted={isHalted} />
-                <View style={[styles.footer, bar, { paddingBottom: insets.bottom + 8 }]}>
+                <View style={[styles.footer, bar]}>
                     <SeekBar stream={stream} onTouch={wake} />
-                    <View style={[styles.row, styles.spread]}>
+                    <View style={styles.options}>
                         <QualityButton stream={stream} />
                         {fullScreen.toggle && (
                             <IconButton
@@ -84,9 +80,8 @@ const styles = StyleSheet.create({
     onTop: { zIndex: 1 },
     hidden: { opacity: 0 },
     controls: { flex: 1, pointerEvents: 'box-none' },
-    row: { flexDirection: 'row', alignItems: 'center' },
-    header: { gap: 12, paddingBottom: 8 },
+    header: { position: 'relative' },
     notice: { alignSelf: 'center', width: '92%', maxWidth: FORM_WIDTH, marginTop: 8 },
     footer: { marginTop: 'auto' },
-    spread: { justifyContent: 'space-between', marginTop: 4 },
+    options: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginTop: 4 },
 });

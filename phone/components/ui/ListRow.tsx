@@ -26,7 +26,7 @@ export function ListRow({ title, details, leading, trailing, children, onPress }
                         {title}
                     </AppText>
                     {details ? (
-                        <AppText variant="detail" tone="muted" numberOfLines={2}>
+                        <AppText variant="detail" tone="muted" numberOfLines={4}>
                             {details}
                         </AppText>
                     ) : null}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -7,20 +7,20 @@ import { useTheme } from '@/hooks/useTheme';
 
 const MARGIN = 12;
 
-interface ViewerBarProps {
+interface ViewerBarProps extends Pick<ViewProps, 'style'> {
     title?: string;
     subtitle?: string;
     onClose: () => void;
     /** Actions, at the right. */
-    children: ReactNode;
+    children?: ReactNode;
 }
 
-export function ViewerBar({ title, subtitle, onClose, children }: ViewerBarProps): ReactElement {
+export function ViewerBar({ title, subtitle, onClose, style, children }: ViewerBarProps): ReactElement {
     const { colors } = useTheme();
     const { top, left, right } = useSafeAreaInsets();
     const insets = { paddingTop: top + MARGIN, paddingLeft: left + MARGIN, paddingRight: right + MARGIN };
     return (
-        <View style={[styles.bar, insets, { backgroundColor: colors.scrim }]}>
+        <View style={[styles.bar, insets, { backgroundColor: colors.scrim }, style]}>
             <IconButton icon="close" label="Close" kind="round" onPress={onClose} />
             <View style={styles.titles}>
                 {title ? (
