@@ -49,9 +49,9 @@ test('a failed disk shows a red banner, and what the hardware does not say is no
     await launchApp({ signedInTo: standIn });
     await chooseFromMenu(/^Options for/, 'Status');
 
-    expect((await screen.findByText('A disk has failed')).parent.parent).toHaveStyle({
-        backgroundColor: colors.danger,
-    });
+    let banner = await screen.findByText('A disk has failed');
+    while (banner.props.role !== 'alert') banner = banner.parent;
+    expect(banner).toHaveStyle({ backgroundColor: colors.danger });
     expect(screen.getAllByText('Not reported')).toHaveLength(2);
 });
 
