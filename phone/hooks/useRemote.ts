@@ -6,7 +6,7 @@ import type { Endpoint } from '@/lib/services/api/client';
 import { Failure } from '@/lib/services/api/failure';
 import type { RemoteResource, RemoteState } from '@/lib/services/remote/remoteResource';
 import { hold, resourceAt, watch } from '@/lib/services/remote/resources';
-import { useNetwork } from './useConnection';
+import { useNetwork } from './useNetwork';
 
 export interface Remote<Data> {
     /** The latest known. Together with `error`, it is the cached copy. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { FormGroup } from '@/components/ui/FormGroup';
 import { FormRow } from '@/components/ui/FormRow';
-import { toastFailure } from '@/components/uploads/toastFailure';
+import { toastFailure } from '@/components/ui/toastFailure';
 import type { SendingProps } from '@/components/uploads/WithSending';
 import { useLoaded } from '@/hooks/useLoaded';
 import { formatDateTime } from '@/lib/format';

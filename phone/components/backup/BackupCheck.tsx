@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { confirm } from '@/components/ui/dialogs';
 import { FormGroup } from '@/components/ui/FormGroup';
 import { FormRow } from '@/components/ui/FormRow';
-import { toastFailure } from '@/components/uploads/toastFailure';
+import { toastFailure } from '@/components/ui/toastFailure';
 import { formatCount, formatNumber } from '@/lib/format';
 import { Failure } from '@/lib/services/api/failure';
 import { countUnsent, type BackupState } from '@/lib/services/backup/backupState';

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import type { Action } from '@/components/ui/Button';
+import { toastFailure } from '@/components/ui/toastFailure';
 import { remedyFor, WAITS } from '@/components/uploads/queueWording';
-import { toastFailure } from '@/components/uploads/toastFailure';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { formatCount } from '@/lib/format';

@@ -7,7 +7,7 @@ import { ContextMenu, type MenuAction } from '@/components/ui/ContextMenu';
 import { confirm } from '@/components/ui/dialogs';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuButton } from '@/components/ui/MenuButton';
-import { toastFailure } from '@/components/uploads/toastFailure';
+import { toastFailure } from '@/components/ui/toastFailure';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { useDeviceTools } from '@/hooks/useDeviceTools';
 import { formatDateTime, joinDetails } from '@/lib/format';

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { GUTTER } from '@/constants/layout';
-import { useNetwork } from '@/hooks/useConnection';
+import { useNetwork } from '@/hooks/useNetwork';
 import { useNowPlaying, useStream } from '@/hooks/usePlayback';
 import { useTheme } from '@/hooks/useTheme';
 import { joinDetails } from '@/lib/format';

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { GUTTER, TOUCH_TARGET } from '@/constants/layout';
-import { useNetwork } from '@/hooks/useConnection';
+import { useNetwork } from '@/hooks/useNetwork';
 import { useStream } from '@/hooks/usePlayback';
 import { useSetting } from '@/hooks/useSetting';
 import { useTheme } from '@/hooks/useTheme';

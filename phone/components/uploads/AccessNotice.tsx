@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { toastFailure } from '@/components/ui/toastFailure';
 import { photoLibrary } from '@/lib/platform/photoLibrary';
-import { toastFailure } from './toastFailure';
 
 const openSettings = (): void => toastFailure(photoLibrary.openSystemSettings());
 

@@ -5,10 +5,10 @@ import { CheckRow } from '@/components/ui/CheckRow';
 import { FailureView } from '@/components/ui/FailureView';
 import { Loading } from '@/components/ui/Loading';
 import { Sheet } from '@/components/ui/Sheet';
+import { toastFailure } from '@/components/ui/toastFailure';
 import { useLoaded } from '@/hooks/useLoaded';
 import { formatCount } from '@/lib/format';
 import { photoLibrary, type LibraryAlbum } from '@/lib/platform/photoLibrary';
-import { toastFailure } from './toastFailure';
 
 interface AlbumSheetProps {
     /** Empty for all photos; null where nothing is chosen yet. */

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormGroup } from '@/components/ui/FormGroup';
+import { toastFailure } from '@/components/ui/toastFailure';
 import { photoLibrary, type LibraryAsset } from '@/lib/platform/photoLibrary';
 import { readSelection, UNREADABLE_ALBUM } from '@/lib/services/backup/scan';
 import { AccessDenied, AccessLimited } from './AccessNotice';
 import { AlbumSheet } from './AlbumSheet';
 import { TargetFolderRow } from './TargetFolderRow';
-import { toastFailure } from './toastFailure';
 import type { SendingProps } from './WithSending';
 
 async function assetsIn(albumIds: readonly string[]): Promise<LibraryAsset[]> {

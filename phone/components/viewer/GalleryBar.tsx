@@ -4,7 +4,7 @@ import { changeActions, copyActions } from '@/components/files/entryActions';
 import type { MenuAction } from '@/components/ui/ContextMenu';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuButton } from '@/components/ui/MenuButton';
-import { useNetwork } from '@/hooks/useConnection';
+import { useNetwork } from '@/hooks/useNetwork';
 import { formatDateTime, formatSize, joinDetails } from '@/lib/format';
 import { formatTakenAt } from '@/lib/services/photos/calendar';
 import { InfoSheet } from './InfoSheet';

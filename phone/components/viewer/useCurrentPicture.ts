@@ -1,6 +1,6 @@
 import { kindOf, type FileEntry } from '@nfa/common';
 import { useEffect, useState } from 'react';
-import { useNetwork } from '@/hooks/useConnection';
+import { useNetwork } from '@/hooks/useNetwork';
 import { usePicture, type Picture } from '@/hooks/usePicture';
 import { canShowOriginal } from '@/lib/platform/pictureFormats';
 import { localCopyOf } from '@/lib/services/cache/streamCache';
