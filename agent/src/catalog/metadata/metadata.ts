@@ -45,6 +45,14 @@ export function validTime(text: string | undefined): string | undefined {
     return time && !/^(0|1904-01-01|1970-01-01)/.test(time) ? time : undefined;
 }
 
+/** The first wall clock and the first instant among a video's times. */
+export function videoTimes(times: (string | undefined)[]): Metadata {
+    return {
+        cameraTime: times.find((time) => time && !time.endsWith('Z')),
+        utcTime: times.find((time) => time?.endsWith('Z')),
+    };
+}
+
 export function positiveInteger(value: unknown): number | undefined {
     return typeof value === 'number' && Number.isSafeInteger(value) && value > 0 ? value : undefined;
 }

@@ -4,7 +4,7 @@ import { isMissing } from '../../share/fileErrors.ts';
 import { READ_FLAGS } from '../../share/openFlags.ts';
 import type { Metadata, MetadataRequest, OpenFile } from './metadata.ts';
 
-// Loaded at first use, since the one for videos alone takes tens of megabytes.
+// Loaded at first use, since each takes megabytes.
 const READERS = {
     photo: () => import('./readPhoto.ts'),
     video: () => import('./readVideo.ts'),

@@ -9,6 +9,7 @@ export interface MediaFile {
     folder: string;
     name: string;
     kind: MediaKind;
+    size: number;
     modifiedMs: number;
     changedMs: number;
 }
@@ -18,7 +19,7 @@ export interface Reading {
     metadata: Metadata;
 }
 
-const FILES = `SELECT e.id, f.path AS folder, name, kind, modifiedMs, changedMs
+const FILES = `SELECT e.id, f.path AS folder, name, kind, size, modifiedMs, changedMs
     FROM entries e JOIN folders f ON f.id = e.folderId`;
 
 /** The rows of a batch whose file has not changed or moved while it was being read. */
