@@ -35,8 +35,7 @@ export class Catalog {
         const entry = toDiskEntry(baseName(path), stats);
         const dates = givenTakenAt ? [await appendGivenDate(this.#share, entry, givenTakenAt)] : [];
         const rows = await this.#index.tryTo(async ({ store, indexer }) => {
-            await saveGivenDates(store, dates);
-            await indexer.names.scanEntry(indexed);
+            await Promise.all([saveGivenDates(store, dates), indexer.names.scanEntry(indexed)]);
             await indexer.metadata.readNow(indexed);
             return addDetails(store, parentPath(indexed), [entry]);
         });

@@ -50,7 +50,18 @@ export async function publish(parts: UploadParts, staged: StagedFile, fields: Up
     if (namesake !== undefined && !(await hashes.holds(path, { size: staged.size, sha256 }))) {
         throw new ApiError('name_taken', MESSAGES.nameTaken);
     }
-    return { entry: await catalog.noteStored(path, fields.takenAt), isNew: namesake === undefined };
+    const isNew = namesake === undefined;
+    const [entry] = await Promise.all([
+        catalog.noteStored(path, fields.takenAt),
+        isNew && syncName(parts, folder, { ...fields, sha256 }),
+    ]);
+    return { entry, isNew };
+}
+
+async function syncName({ hashes }: UploadParts, folder: Located, { name, sha256 }: VerifiedFields): Promise<void> {
+    const realPath = join(folder.realPath, name);
+    const [stats] = await Promise.all([stat(realPath), syncFolder(folder.realPath)]);
+    await hashes.record(realPath, stats, { sha256, isSynced: true });
 }
 
 export function checksumMismatch(): ApiError {
@@ -70,22 +81,16 @@ async function moveIn(
     folder: Located,
     fields: VerifiedFields,
 ): Promise<string | undefined> {
-    const { name, sha256, takenAt } = fields;
+    const { name, takenAt } = fields;
     const realPath = join(folder.realPath, name);
     await staged.seal(new Date(takenAt ?? Date.now()));
     try {
-        const namesake = await parts.listings.takeName(folder.realPath, name, () =>
-            parts.staging.moveOut(staged, realPath),
-        );
-        if (namesake !== undefined) return namesake;
+        return await parts.listings.takeName(folder.realPath, name, () => parts.staging.moveOut(staged, realPath));
     } catch (error) {
         if (systemCodeOf(error) === 'EEXIST') return name;
         if (systemCodeOf(error) !== 'EXDEV' || isStagedUnder(folder.realPath, staged)) throw error;
         return copyIn(parts, staged, folder, fields);
     }
-    const [stats] = await Promise.all([stat(realPath), syncFolder(folder.realPath)]);
-    await parts.hashes.record(realPath, stats, { sha256, isSynced: true });
-    return undefined;
 }
 
 /** Bind mounts, pooled disks and folder quotas look like one disk, yet let no file be moved in. */

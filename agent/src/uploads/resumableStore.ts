@@ -78,6 +78,7 @@ export class ResumableStore extends DataStore {
         if (!staged) throw uploadGone();
         await this.#parts.staging.room.claim(staged, size);
         await staged.append(bytes);
+        if (staged.size < size) staged.syncAhead();
         return staged.size;
     }
 

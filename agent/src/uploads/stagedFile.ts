@@ -1,34 +1,9 @@
 import { createHash } from 'node:crypto';
-import { createWriteStream, type Stats } from 'node:fs';
-import { open, rm, stat } from 'node:fs/promises';
-import type { Writable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
-import { KIB } from '@nfa/common';
+import type { Stats } from 'node:fs';
+import { open, rm, stat, type FileHandle } from 'node:fs/promises';
 import { stampOf } from '../share/versions.ts';
 import { sha256OfFile } from './sha256OfFile.ts';
-
-/** Chunks that wait longer outlive the collector's cheap passes, and then pile up by tens of megabytes. */
-const WRITE_BUFFER_BYTES = 128 * KIB;
-
-/** A plain pipeline would drop the bytes that wait to be written when the source breaks off. */
-async function writeAll(
-    source: AsyncIterable<Buffer>,
-    file: Writable,
-    onChunk: (chunk: Buffer) => void,
-): Promise<void> {
-    let breakOff: Error | undefined;
-    await pipeline(async function* () {
-        try {
-            for await (const chunk of source) {
-                onChunk(chunk);
-                yield chunk;
-            }
-        } catch (error) {
-            breakOff = error as Error;
-        }
-    }, file);
-    if (breakOff) throw breakOff;
-}
+import { writeAll } from './writeAll.ts';
 
 /** The bytes of one upload, under a hidden name. They are hashed as they arrive, so verifying takes no time. */
 export class StagedFile {
@@ -40,6 +15,7 @@ export class StagedFile {
     /** The state of the file that the running hash covers. A restart, a failed write or an outsider breaks the match. */
     #hashedStamp: string | undefined;
     #digest: { stamp: string; sha256: string } | undefined;
+    #syncingAhead: Promise<void> | undefined;
 
     constructor(path: string, stats: Stats) {
         this.path = path;
@@ -50,22 +26,20 @@ export class StagedFile {
 
     /** Keeps what was written, also when the source breaks off. */
     async append(source: AsyncIterable<Buffer>): Promise<void> {
-        const before = await stat(this.path);
+        await using file = await open(this.path, 'r+');
+        const before = await file.stat();
         const hash = stampOf(before) === this.#hashedStamp ? this.#runningHash : undefined;
         this.#hashedStamp = undefined;
         let received = before.size;
-        const file = createWriteStream(this.path, {
-            flags: 'r+',
-            start: before.size,
-            highWaterMark: WRITE_BUFFER_BYTES,
-        });
         try {
-            await writeAll(source, file, (chunk) => {
+            await writeAll(source, { file, position: before.size }, (chunk) => {
                 hash?.update(chunk);
                 this.size = received += chunk.length;
                 this.writtenAt = Date.now();
             });
         } finally {
+            // A network disk settles a file's size and times when it is closed.
+            await file.close();
             const after = await stat(this.path);
             this.size = after.size;
             if (hash && after.size === received) this.#hashedStamp = stampOf(after);
@@ -82,11 +56,29 @@ export class StagedFile {
         return this.#digest.sha256;
     }
 
+    /** Starts the disk on what has come so far, which leaves little to wait for after a film's last chunk. */
+    syncAhead(): void {
+        const sync = async (): Promise<void> => {
+            await using file = await open(this.path, 'r+');
+            await this.#syncOrDrop(file);
+        };
+        this.#syncingAhead ??= sync()
+            .catch(() => undefined)
+            .finally(() => (this.#syncingAhead = undefined));
+    }
+
     /** Dates a file that was just verified, and forces it to the disk. */
     async seal(modifiedAt: Date): Promise<void> {
+        await this.#syncingAhead;
         await using file = await open(this.path, 'r+');
         // Some FAT and network mounts let only their owner set times, which is no reason to refuse a photo.
         await file.utimes(new Date(), modifiedAt).catch(() => undefined);
+        await this.#syncOrDrop(file);
+        // Should its name be taken, the next try need not read it again.
+        if (this.#digest) this.#digest.stamp = stampOf(await file.stat());
+    }
+
+    async #syncOrDrop(file: FileHandle): Promise<void> {
         try {
             await file.sync();
         } catch (error) {
@@ -94,7 +86,5 @@ export class StagedFile {
             await rm(this.path, { force: true });
             throw error;
         }
-        // Should its name be taken, the next try need not read it again.
-        if (this.#digest) this.#digest.stamp = stampOf(await file.stat());
     }
 }
