@@ -20,6 +20,8 @@ interface BytesRequest extends Pick<FileRequest, 'method' | 'uri' | 'fields' | '
 }
 
 const FIRST_WIDTH = 2;
+/** A photo that arrives this soon shows a link on which the full number would still be brisk. */
+const SWIFT = { bytes: MIB, ms: 1_000 };
 const BRISK_MS = 5_000;
 const SLUGGISH_MS = 10_000;
 const LARGEST_SEND_BUFFER = 4 * MIB;
@@ -67,7 +69,7 @@ export class Uplink {
             const answer = await uploader.send({ method, url, headers, uri, fields, wifiOnly, signal, onProgress });
             const body = parseBody(answer.text);
             acceptAnswer({ deviceId, headers }, answer.status, body);
-            this.#adapt(Date.now() - startedAt);
+            this.#adapt(request.size, Date.now() - startedAt);
             return body;
         } catch (error) {
             const hasStalled = signal.aborted && !transfer.signal.aborted;
@@ -79,9 +81,10 @@ export class Uplink {
         }
     }
 
-    #adapt(tookMs: number): void {
+    #adapt(bytes: number, tookMs: number): void {
         const { width } = this.#gate;
-        if (tookMs < BRISK_MS) this.#gate.width = Math.min(width + 1, uploader.parallelRequests);
+        if (bytes >= SWIFT.bytes && tookMs < SWIFT.ms) this.#gate.width = uploader.parallelRequests;
+        else if (tookMs < BRISK_MS) this.#gate.width = Math.min(width + 1, uploader.parallelRequests);
         else this.#hasBeenSlow = true;
         if (tookMs > SLUGGISH_MS) this.#gate.width = Math.max(width - 1, 1);
     }
