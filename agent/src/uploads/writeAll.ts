@@ -1,5 +1,6 @@
 import type { FileHandle } from 'node:fs/promises';
 import { KIB } from '@nfa/common';
+import { weighSpentBuffer } from '@nfa/common/server/spentBuffers';
 
 const RING_BYTES = 512 * KIB;
 /** As many as one phone uses at once. */
@@ -33,6 +34,8 @@ export async function writeAll(
     try {
         for await (const chunk of source) {
             onChunk(chunk);
+            // The tunnel has weighed its own buffer, of which the HTTP parser made this copy.
+            weighSpentBuffer(chunk);
             for (let copied = 0; copied < chunk.length;) {
                 if (gathered - written === RING_BYTES) await writing;
                 const wasIdle = gathered === written;
