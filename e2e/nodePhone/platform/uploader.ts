@@ -4,6 +4,7 @@ import { request as httpRequest } from 'node:http';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
+import { weighSpentBuffer } from '@nfa/common/server/spentBuffers';
 import type { FileAnswer, FileRequest, Uploader } from '../../../phone/lib/platform/uploader.ts';
 import { setup, tally } from './system.ts';
 
@@ -12,6 +13,14 @@ const PIECES = { highWaterMark: 512 * 1024 };
 const slices = join(setup.home, 'slices');
 rmSync(slices, { recursive: true, force: true });
 mkdirSync(slices);
+
+/** A phone reads files natively, so collecting these buffers should not count against the engine. */
+async function* piecesOf(uri: string): AsyncGenerator<Buffer> {
+    for await (const piece of createReadStream(uri, PIECES)) {
+        yield piece;
+        weighSpentBuffer(piece);
+    }
+}
 
 function formAround(fields: Record<string, string>) {
     const boundary = randomUUID();
@@ -33,10 +42,10 @@ function send({ method, url, headers, uri, fields, signal, onProgress }: FileReq
 
     async function* body(): AsyncGenerator<string | Buffer> {
         yield form.opening;
-        const file = createReadStream(uri, PIECES);
-        for await (const piece of file) {
+        let sent = 0;
+        for await (const piece of piecesOf(uri)) {
             yield piece;
-            onProgress(file.bytesRead / size);
+            onProgress((sent += piece.length) / size);
         }
         yield form.closing;
     }
@@ -62,7 +71,7 @@ export const uploader: Uploader = {
     async sha256(uri) {
         tally.filesHashed++;
         const hash = createHash('sha256');
-        await pipeline(createReadStream(uri, PIECES), hash);
+        for await (const piece of piecesOf(uri)) hash.update(piece);
         return hash.digest('hex');
     },
 
