@@ -85,8 +85,8 @@ describe('choosing what to serve', () => {
     });
 
     test("a song's answer carries its tags", async () => {
-        const tags = { title: 'Água', artist: 'Band', album: 'First' };
-        await generateSong(inShare('tagged.flac'), { seconds: 2, tags, cover: 'blue' });
+        const tags = { title: 'Água', artist: 'Bänd', album: 'First' };
+        await generateSong(inShare('tagged.flac'), { seconds: 2, tags: { ...tags, artist: 'BÃ¤nd' }, cover: 'blue' });
         expect(await askPlayback(stack, '/tagged.flac')).toMatchObject({ ...tags, hasCover: true, durationSec: 2 });
         expect(await askPlayback(stack, '/wav.wav')).toMatchObject({ hasCover: false });
     });

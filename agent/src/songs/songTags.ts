@@ -1,5 +1,6 @@
 import { type IFormat, parseFile } from 'music-metadata';
 import type { Located } from '../share/share.ts';
+import { tagText } from './tagText.ts';
 
 export interface SongTags {
     title?: string;
@@ -14,5 +15,11 @@ export async function readSongTags({ realPath }: Located): Promise<SongTags> {
     const parsed = await parseFile(realPath).catch(() => undefined);
     const { title, artist, album, picture = [] } = parsed?.common ?? {};
     const front = picture.find(({ type }) => type === 'Cover (front)') ?? picture[0];
-    return { title, artist, album, cover: front?.data, format: parsed?.format };
+    return {
+        title: tagText(title),
+        artist: tagText(artist),
+        album: tagText(album),
+        cover: front?.data,
+        format: parsed?.format,
+    };
 }

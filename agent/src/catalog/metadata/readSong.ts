@@ -1,7 +1,7 @@
-import { isUtf8 } from 'node:buffer';
-import { LIMITS, MIB } from '@nfa/common';
+import { MIB } from '@nfa/common';
 import { parseFromTokenizer } from 'music-metadata';
 import { AbstractRandomAccessTokenizer, EndOfStreamError, type INormalizedReadChunkOptions } from 'strtok3';
+import { tagText } from '../../songs/tagText.ts';
 import { positiveInteger, type Metadata, type OpenFile } from './metadata.ts';
 
 /** Where no header gives a song's length, finding it means reading all of the file. */
@@ -27,25 +27,14 @@ class OpenFileTokenizer extends AbstractRandomAccessTokenizer {
     }
 }
 
-/** Many programs write UTF-8 into tags that are Latin-1 by their standard, which then read as "BjÃ¶rk". */
-function mendEncoding(tag: string): string {
-    const bytes = Buffer.from(tag, 'latin1');
-    return bytes.toString('latin1') === tag && isUtf8(bytes) ? bytes.toString() : tag;
-}
-
-function tidy(tag = ''): string | undefined {
-    const text = mendEncoding(tag).slice(0, LIMITS.nameBytes).toWellFormed();
-    return text.replace(/\p{Cc}/gu, ' ').trim() || undefined;
-}
-
 export async function read(song: OpenFile): Promise<Metadata> {
     const options = { skipCovers: true, duration: song.size <= LARGEST_WHOLE_READ };
     const { common, format } = await parseFromTokenizer(new OpenFileTokenizer(song), options);
     return {
-        title: tidy(common.title),
-        artist: tidy(common.artist),
-        albumArtist: tidy(common.albumartist) ?? (common.compilation ? 'Various Artists' : undefined),
-        album: tidy(common.album),
+        title: tagText(common.title),
+        artist: tagText(common.artist),
+        albumArtist: tagText(common.albumartist) ?? (common.compilation ? 'Various Artists' : undefined),
+        album: tagText(common.album),
         disc: positiveInteger(common.disk.no),
         track: positiveInteger(common.track.no),
         durationSec: format.duration,
