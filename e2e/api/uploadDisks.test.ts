@@ -54,7 +54,10 @@ describe.runIf(canMount())('on disks of their own (skipped without the right to 
         await terminate(first.route);
         expect(await outcome(multipart(film, { targetFolder: '/Small/Deep', name: 'b.jpg' }))).toBe('201');
         expect(await bodyOf(stack.request('/status'))).toMatchObject({
-            volumes: [{ name: 'share' }, { name: 'Small', usedBytes: 5 * MIB, totalBytes: 8 * MIB, health: null }],
+            volumes: [
+                { name: 'share' },
+                { name: 'Small', usedBytes: 5 * MIB, totalBytes: 8 * MIB, freeBytes: 3 * MIB, health: null },
+            ],
         });
     });
 

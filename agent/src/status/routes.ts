@@ -28,11 +28,12 @@ async function placesOf(share: Share): Promise<Place[]> {
 }
 
 async function volumeAt({ path, realPath }: Located, disks: DiskReading[]): Promise<Volume> {
-    const { blocks, bfree, bsize } = await statfs(realPath);
+    const { blocks, bfree, bavail, bsize } = await statfs(realPath);
     return {
         name: path.slice(1) || basename(realPath) || ROOT_PATH,
         usedBytes: (blocks - bfree) * bsize,
         totalBytes: blocks * bsize,
+        freeBytes: bavail * bsize,
         health: worstHealth(disks),
     };
 }

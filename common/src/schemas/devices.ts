@@ -19,6 +19,8 @@ const volumeSchema = z.object({
     name: z.string(),
     usedBytes: z.int(),
     totalBytes: z.int(),
+    /** What can still be stored: less than the unused part where the disk keeps a reserve. */
+    freeBytes: z.int().optional(),
     /** Null where the hardware does not say. */
     health: z.enum(['good', 'warning', 'failed']).nullable(),
 });

@@ -17,7 +17,7 @@ const HEALTH = {
 } as const;
 
 export function VolumeCard({ volume }: { volume: Volume }): ReactElement {
-    const { name, usedBytes, totalBytes } = volume;
+    const { name, usedBytes, totalBytes, freeBytes = totalBytes - usedBytes } = volume;
     const percent = usagePercent(usedBytes, totalBytes);
     const isNearlyFull = percent >= USAGE_WARNING_PERCENT;
     const health = HEALTH[volume.health ?? 'unknown'];
@@ -46,10 +46,7 @@ export function VolumeCard({ volume }: { volume: Volume }): ReactElement {
                         variant="detail"
                         tone="muted"
                     >{`${formatSize(usedBytes)} of ${formatSize(totalBytes)} used`}</AppText>
-                    <AppText
-                        variant="detail"
-                        tone="muted"
-                    >{`${formatSize(Math.max(totalBytes - usedBytes, 0))} free`}</AppText>
+                    <AppText variant="detail" tone="muted">{`${formatSize(freeBytes)} free`}</AppText>
                 </View>
             </View>
             <FormRow label="Disk health">
