@@ -42,7 +42,6 @@ export function launch(args: string[], { env, cwd = tmpdir(), command = COMMAND 
     const child = spawn(command[0]!, [...command.slice(1), ...args], {
         cwd,
         env: {
-            NODE_COMPILE_CACHE: join(PROJECT_ROOT, '.tools/compile-cache'),
             ...Object.fromEntries(inherited),
             ...env,
         } as unknown as NodeJS.ProcessEnv,

@@ -7,13 +7,21 @@ export const SORT_COLUMNS: Record<FileSort, string[]> = {
     size: ['size', 'sortKey'],
 };
 
+const NUMBER = /0*(\d+)/g;
+
 /** Text in a form whose plain order is natural order: no case, no accents, and 2 before 10. */
 function naturalKey(text: string): string {
-    // A number is led by its length, so that a longer one sorts later.
-    return foldText(text).replace(
-        /0*(\d+)/g,
-        (_, digits: string) => `0${String.fromCharCode(48 + digits.length)}${digits}`,
-    );
+    const folded = foldText(text);
+    let key = '';
+    let copied = 0;
+    // Not `replace` with a callback, which is slow enough to hold up a huge folder.
+    for (let match = NUMBER.exec(folded); match; match = NUMBER.exec(folded)) {
+        const digits = match[1] ?? '';
+        // A number is led by its length, so that a longer one sorts later.
+        key += `${folded.slice(copied, match.index)}0${String.fromCharCode(48 + digits.length)}${digits}`;
+        copied = NUMBER.lastIndex;
+    }
+    return key + folded.slice(copied);
 }
 
 /**

@@ -44,7 +44,7 @@ function refusalOf(
 /** JPEG, which is much the quicker to write, unless transparency calls for WebP. */
 function encode(picture: Sharp, upright: Dimensions, hasAlpha: boolean, size: ThumbnailSize): Promise<Buffer> {
     return picture
-        .resize({ ...fitWithin(upright, SIZES[size]), fit: 'fill' })
+        .resize({ ...fitWithin(upright, SIZES[size]), fit: 'fill', kernel: 'lanczos2' })
         .toFormat(hasAlpha ? 'webp' : 'jpeg', { quality: SIZES[size].quality, effort: 1 })
         .toBuffer();
 }
