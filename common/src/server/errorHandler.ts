@@ -5,7 +5,8 @@ import type { Log } from './log.ts';
 
 /** Express and its middleware refuse requests with errors that carry an HTTP status. */
 function fromMiddleware(error: unknown): ApiError | undefined {
-    const { status = 500 } = error as { status?: number };
+    const { status = 500, type } = error as { status?: number; type?: string };
+    if (type === 'entity.parse.failed') return new ApiError('invalid', 'The body of the request is not valid JSON');
     if (status === 404) return new ApiError('not_found', MESSAGES.fileGone);
     if (status === 412) return new ApiError('precondition_failed', MESSAGES.fileChanged);
     if (status === 413) return new ApiError('too_large', MESSAGES.requestTooLarge);
