@@ -90,9 +90,13 @@ describe.skipIf(!CAN_MAKE_NETWORKS || !isInstalled('nginx'))(
             await runUnit(server, 'gateway').waitFor(/Listening on http:\/\/127.0.0.1:8420/);
             nginx = server.run(['nginx', '-p', root, '-c', 'nginx.conf', '-e', 'stderr']);
             await nginx.waitFor(/start worker process/);
+            // Not a pipeline, which would drop an answer's last bytes when nginx closes first.
             await runScript(
                 server,
-                `net.createServer((phone) => stream.pipeline(phone, net.connect(443, '127.0.0.1'), phone, () => {}))
+                `net.createServer((phone) => {
+                    const nginx = net.connect(443, '127.0.0.1').on('error', () => phone.end());
+                    phone.on('error', () => nginx.destroy()).pipe(nginx).pipe(phone);
+                })
                 .listen('${root}/phone.sock', () => console.log('ready'))`,
             ).waitFor(/ready/);
 
