@@ -9,6 +9,8 @@ import { ENCODINGS } from './qualities.ts';
 const END_SLACK_SEC = 3;
 /** Audio decoders need a few frames to settle after a seek. */
 const DECODER_LEAD_SEC = 0.2;
+/** ffmpeg's own threshold for a break in a stream's clock. */
+const CLOCK_JUMP_SEC = 10;
 /** These have no index of key frames, so a seek must land far enough back to pass one. */
 const UNINDEXED_LEAD_SEC: Record<string, number> = { mpegts: 11, mpeg: 3, mpegvideo: 3 };
 /** Broadcasts switch between stereo and 5.1. ffmpeg then restarts its filters, which pad from the first sample again. */
@@ -95,6 +97,8 @@ export function conversionCommand(conversion: Conversion, firstSegment: number):
     if (isUneven) inputs.push(inputFrom(conversion, audioFromSec));
     return {
         args: [
+            // In Ogg and MPEG streams, ffmpeg would take the offset of a far seek for a jump, and undo it.
+            ...['-dts_delta_threshold', `${startSec + CLOCK_JUMP_SEC}`],
             ...['-nostdin', ...inputs.flat(), ...(picture?.outputArgs ?? [])],
             ...(audio ? audioOutput(conversion, audio, isUneven ? inputs.length - 1 : 0, firstSample) : []),
             ...['-map_metadata', '-1', '-output_ts_offset', `${CLOCK_START_SEC}`, '-mpegts_copyts', '1'],
