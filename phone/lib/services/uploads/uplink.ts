@@ -83,8 +83,12 @@ export class Uplink {
 
     #adapt(bytes: number, tookMs: number): void {
         const { width } = this.#gate;
-        if (bytes >= SWIFT.bytes && tookMs < SWIFT.ms) this.#gate.width = uploader.parallelRequests;
-        else if (tookMs < BRISK_MS) this.#gate.width = Math.min(width + 1, uploader.parallelRequests);
+        if (bytes >= SWIFT.bytes && tookMs < SWIFT.ms) {
+            this.#hasBeenSlow = false;
+            this.#gate.width = uploader.parallelRequests;
+            return;
+        }
+        if (tookMs < BRISK_MS) this.#gate.width = Math.min(width + 1, uploader.parallelRequests);
         else this.#hasBeenSlow = true;
         if (tookMs > SLUGGISH_MS) this.#gate.width = Math.max(width - 1, 1);
     }
