@@ -1,9 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream, mkdirSync, rmSync, statSync } from 'node:fs';
-import { request as httpRequest } from 'node:http';
+import { request as httpRequest, type ClientRequest } from 'node:http';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
+import { promisify } from 'node:util';
 import { weighSpentBuffer } from '@nfa/common/server/spentBuffers';
 import type { FileAnswer, FileRequest, Uploader } from '../../../phone/lib/platform/uploader.ts';
 import { setup, tally } from './system.ts';
@@ -33,6 +34,13 @@ function formAround(fields: Record<string, string>) {
     };
 }
 
+/** Not a pipe: once an early refusal has arrived, Node's client emits no more `drain` events. */
+async function writeBody(request: ClientRequest, body: AsyncIterable<string | Buffer>): Promise<void> {
+    const write = promisify(request.write.bind(request));
+    for await (const piece of body) await write(piece);
+    request.end();
+}
+
 /** It ignores `wifiOnly`, so that the engine alone has to keep the rule, and names its network for the proxy to see. */
 function send({ method, url, headers, uri, fields, signal, onProgress }: FileRequest): Promise<FileAnswer> {
     tally.mediaRequests++;
@@ -52,7 +60,7 @@ function send({ method, url, headers, uri, fields, signal, onProgress }: FileReq
 
     return new Promise((resolve, reject) => {
         const request = httpRequest(url, { method, signal, headers: { ...headers, ...form.headers, ...own } });
-        const sent = pipeline(body, request);
+        const sent = writeBody(request, body());
         sent.catch(reject);
         request.on('error', reject).on('response', (response) => {
             // Like Android's client, it looks at the answer only once everything is sent.
